@@ -1,0 +1,32 @@
+package seed
+
+import (
+	"context"
+	"embed"
+	"path"
+
+	"degul.app/server/internal/access"
+	"degul.app/server/internal/media"
+)
+
+//go:embed images/*/*.jpg
+var imageFiles embed.FS
+
+// uploadImages uploads images/<directory>/<name>.jpg for each of names and returns the URLs.
+func (s *seeder) uploadImages(
+	ctx context.Context, owner access.Viewer, directory string, names ...string,
+) ([]string, error) {
+	urls := make([]string, len(names))
+	for index, name := range names {
+		file, err := imageFiles.Open(path.Join("images", directory, name+".jpg"))
+		if err != nil {
+			return nil, err
+		}
+		image, err := s.services.Media.UploadImage(ctx, owner, file)
+		if err != nil {
+			return nil, err
+		}
+		urls[index] = s.services.Media.BuildURL(image.ID, media.VariantFull)
+	}
+	return urls, nil
+}

@@ -1,0 +1,35 @@
+package seed
+
+import (
+	"context"
+
+	"degul.app/server/internal/accounts"
+	"degul.app/server/internal/auth"
+)
+
+func (s *seeder) createMember(ctx context.Context, record memberRecord) error {
+	s.age = memberAge
+	session, err := s.services.Auth.SignIn(ctx, record.Provider, auth.Credential{Token: record.Token})
+	if err != nil {
+		return err
+	}
+	profile := accounts.ProfileInput{Nickname: record.Nickname}
+	if _, err := s.services.Accounts.UpdateProfile(ctx, session.User.ID, profile); err != nil {
+		return err
+	}
+
+	member, err := s.services.Auth.Authenticate(ctx, session.AccessToken)
+	if err != nil {
+		return err
+	}
+	s.members = append(s.members, member)
+	s.memberByName[record.Nickname] = member
+
+	avatarURLs, err := s.uploadImages(ctx, member, "avatars", record.Avatar)
+	if err != nil {
+		return err
+	}
+	profile.AvatarURL = &avatarURLs[0]
+	_, err = s.services.Accounts.UpdateProfile(ctx, member.UserID, profile)
+	return err
+}

@@ -1,0 +1,61 @@
+package accounts
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"degul.app/server/internal/apperror"
+	"degul.app/server/internal/media"
+	"degul.app/server/internal/postgres"
+)
+
+// ErrNotFound means that no user has the given ID.
+var ErrNotFound = apperror.NewNotFound("user")
+
+// Service implements the operations on users.
+type Service struct {
+	Pool  *pgxpool.Pool
+	Media *media.Service
+	Now   func() time.Time
+}
+
+// GetUser returns the user with userID, or ErrNotFound.
+func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
+	var user User
+	err := s.Pool.QueryRow(ctx, `
+		SELECT id, provider, nickname, avatar_id, role, created_at
+		FROM users
+		WHERE id = $1`,
+		userID,
+	).Scan(&user.ID, &user.Provider, &user.Nickname, &user.AvatarID, &user.Role, &user.CreatedAt)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return User{}, ErrNotFound
+	}
+	if err != nil {
+		return User{}, fmt.Errorf("select user %s: %w", userID, err)
+	}
+	return user, nil
+}
+
+// FindOrCreateUser returns the ID of the user with identity, creating the user on first use.
+func (s *Service) FindOrCreateUser(ctx context.Context, provider Provider, identity Identity) (uuid.UUID, error) {
+	// The no-op update makes RETURNING yield the existing row on a conflict.
+	var userID uuid.UUID
+	err := s.Pool.QueryRow(ctx, `
+		INSERT INTO users (id, provider, provider_sub, role, created_at)
+		VALUES ($1, $2, $3, $4, $5)
+		ON CONFLICT (provider, provider_sub) DO UPDATE SET role = users.role
+		RETURNING id`,
+		postgres.NewID(), provider, identity.Subject, identity.InitialRole, s.Now(),
+	).Scan(&userID)
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("upsert user of provider %s: %w", provider, err)
+	}
+	return userID, nil
+}

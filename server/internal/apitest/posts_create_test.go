@@ -1,0 +1,181 @@
+package apitest
+
+import (
+	"net/http"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"golang.org/x/text/unicode/norm"
+
+	"degul.app/server/internal/apigen"
+	"degul.app/server/internal/postgres"
+)
+
+const womanTechnologistEmoji = "\U0001F469\u200D\U0001F4BB"
+
+func (c *testClient) createPostFrom(t *testing.T, input apigen.PostInput) apigen.Post {
+	t.Helper()
+	return decodeBody[apigen.Post](t, c.post(t, "/posts", input), http.StatusCreated)
+}
+
+func (c *testClient) createPost(t *testing.T) apigen.Post {
+	t.Helper()
+	return c.createPostFrom(t, apigen.PostInput{Text: "Got the rare one!"})
+}
+
+func TestCreatePost_NormalizesText(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	post := member.createPostFrom(t, apigen.PostInput{Text: norm.NFD.String(" 키링\r\n입고\n")})
+
+	assert.Equal(t, "키링\n입고", post.Text)
+}
+
+func TestCreatePost_CountsEmojiSequenceAsOneCharacter(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	text := strings.Repeat("가", 299) + womanTechnologistEmoji
+
+	post := member.createPostFrom(t, apigen.PostInput{Text: text})
+
+	assert.Equal(t, text, post.Text)
+}
+
+func TestCreatePost_RejectsInvalidInput(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	for name, testCase := range map[string]struct {
+		input         object
+		expectedField string
+		expectedCode  apigen.FieldErrorCode
+	}{
+		"missing text":    {object{}, "text", "required"},
+		"blank text":      {object{"text": " \u200B\n"}, "text", "required"},
+		"301 characters":  {object{"text": strings.Repeat("가", 300) + womanTechnologistEmoji}, "text", "too_long"},
+		"stacked marks":   {object{"text": "a" + strings.Repeat("\u0301", 7000)}, "text", "too_long"},
+		"NUL byte":        {object{"text": "a\x00"}, "text", "invalid"},
+		"five images":     {object{"text": "a", "images": make([]string, 5)}, "images", "too_many"},
+		"external image":  {object{"text": "a", "images": []string{"https://example.com/a.jpg"}}, "images", "invalid"},
+		"unknown kind":    {object{"text": "a", "kind": "advert"}, "kind", "invalid"},
+		"unknown store":   {object{"text": "a", "storeId": uuid.New()}, "storeId", "not_found"},
+		"missing storeId": {object{"text": "a", "kind": "store"}, "storeId", "invalid"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			response := member.post(t, "/posts", testCase.input)
+
+			assertFieldError(t, response, testCase.expectedField, testCase.expectedCode)
+		})
+	}
+}
+
+func TestCreatePost_RequiresNickname(t *testing.T) {
+	t.Parallel()
+	user := newTestServer(t).signIn(t, "new user")
+
+	response := user.post(t, "/posts", apigen.PostInput{Text: "Hello"})
+
+	assertProblem(t, response, http.StatusForbidden, "nickname_required")
+}
+
+func TestCreatePost_KeepsImageOrder(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	first, second := member.uploadImage(t), member.uploadImage(t)
+
+	post := member.createPostFrom(t, apigen.PostInput{Text: "Hello", Images: []string{second.URL, first.URL}})
+
+	assert.Equal(t, []string{second.URL, first.URL}, post.Images)
+}
+
+func TestCreatePost_RejectsImageOfOtherMember(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	upload := server.createMember(t).uploadImage(t)
+
+	response := server.createMember(t).post(t, "/posts", apigen.PostInput{Text: "Hello", Images: []string{upload.URL}})
+
+	assertFieldError(t, response, "images", "not_found")
+}
+
+func TestCreatePost_RejectsImageOfOtherPost(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	input := apigen.PostInput{Text: "Hello", Images: []string{member.uploadImage(t).URL}}
+	member.createPostFrom(t, input)
+
+	response := member.post(t, "/posts", input)
+
+	assertFieldError(t, response, "images", "not_found")
+}
+
+func TestCreatePost_RetryReturnsSamePost(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t).withHeader("Idempotency-Key", "draft-1")
+	input := apigen.PostInput{Text: "Hello", Images: []string{member.uploadImage(t).URL}}
+	expected := member.createPostFrom(t, input)
+
+	actual := member.createPostFrom(t, input)
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestCreatePost_ConcurrentRetriesCountOnce(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	store := member.createStore(t)
+	input := apigen.PostInput{Text: "Hello", StoreID: &store.ID}
+
+	var requests sync.WaitGroup
+	for range 5 {
+		requests.Go(func() { member.withHeader("Idempotency-Key", "draft-1").createPostFrom(t, input) })
+	}
+	requests.Wait()
+
+	assert.Equal(t, 1, member.getStore(t, store.ID).PostCount)
+}
+
+func TestCreatePost_IdempotencyKeyIsScopedToMember(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	first := server.createMember(t).withHeader("Idempotency-Key", "draft-1").createPost(t)
+
+	second := server.createMember(t).withHeader("Idempotency-Key", "draft-1").createPost(t)
+
+	assert.NotEqual(t, first.ID, second.ID)
+}
+
+func TestCreatePost_CountsStorePostOfOwner(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+
+	owner.createPostFrom(t, apigen.PostInput{Text: "Restocked", Kind: new(apigen.PostKindStore), StoreID: &store.ID})
+
+	assert.Equal(t, 1, owner.getStore(t, store.ID).StorePostCount)
+}
+
+func TestCreatePost_RejectsStorePostOfNonOwner(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	store := server.createMember(t).createStore(t)
+
+	response := server.createMember(t).post(t, "/posts", object{"text": "Hello", "kind": "store", "storeId": store.ID})
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}
+
+func TestDatabase_RejectsStorePostOfNonOwner(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	store := server.createMember(t).createStore(t)
+	post := server.createMember(t).createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
+
+	_, err := server.Pool.Exec(t.Context(), `UPDATE posts SET kind = 'store' WHERE id = $1`, post.ID)
+
+	assert.True(t, postgres.IsConstraintViolation(err, "posts_store_owner_check"), "error: %v", err)
+}

@@ -1,0 +1,67 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	"net/http"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"degul.app/server/internal/config"
+	"degul.app/server/internal/httpapi"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 20 * time.Second
+	maxHeaderBytes    = 32 << 10
+)
+
+// Run serves the API on the configured address until ctx is canceled.
+func Run(ctx context.Context, cfg config.Config, dependencies Dependencies) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", cfg.ListenAddress())
+	if err != nil {
+		return fmt.Errorf("cannot listen on port %d; stop the process that uses it or set PORT: %w", cfg.Port, err)
+	}
+	defer listener.Close()
+
+	app, err := New(ctx, cfg, dependencies)
+	if err != nil {
+		return err
+	}
+	defer app.Close()
+
+	dependencies.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	return app.Serve(ctx, listener)
+}
+
+// Serve handles requests on listener until ctx is canceled, then waits for those in progress.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{
+		Handler:           a.Handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       httpapi.UploadTimeout,
+		WriteTimeout:      httpapi.UploadTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+	}
+
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-groupCtx.Done()
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownCtx)
+	})
+	return group.Wait()
+}

@@ -1,0 +1,44 @@
+package config
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func buildEnvironment(name, value string) map[string]string {
+	environment := map[string]string{
+		"PUBLIC_URL":        "https://degul.example",
+		"DATABASE_URL":      "postgres:///degul",
+		"TOKEN_SIGNING_KEY": "test-signing-key-with-at-least-32-bytes",
+	}
+	environment[name] = value
+	return environment
+}
+
+func TestLoad_NamesInvalidVariable(t *testing.T) {
+	t.Parallel()
+
+	for _, testCase := range []struct{ name, value string }{
+		{"TOKEN_SIGNING_KEY", ""},
+		{"TOKEN_SIGNING_KEY", "short"},
+		{"DATABASE_URL", ""},
+		{"PUBLIC_URL", "degul.example"},
+	} {
+		t.Run(testCase.name+"="+testCase.value, func(t *testing.T) {
+			_, err := Load(buildEnvironment(testCase.name, testCase.value))
+
+			assert.ErrorContains(t, err, testCase.name)
+		})
+	}
+}
+
+func TestLoad_RemovesTrailingSlashFromPublicURL(t *testing.T) {
+	t.Parallel()
+
+	config, err := Load(buildEnvironment("PUBLIC_URL", "https://degul.example/"))
+
+	require.NoError(t, err)
+	assert.Equal(t, "https://degul.example", config.PublicURL)
+}

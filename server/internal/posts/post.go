@@ -1,0 +1,53 @@
+// Package posts manages posts and their likes.
+package posts
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"degul.app/server/internal/access"
+	"degul.app/server/internal/accounts"
+	"degul.app/server/internal/apperror"
+	"degul.app/server/internal/media"
+	"degul.app/server/internal/stores"
+)
+
+// ErrNotFound means that a post does not exist or is not visible to the viewer.
+var ErrNotFound = apperror.NewNotFound("post")
+
+// Kind distinguishes a member's post from a store's announcement.
+type Kind string
+
+// The post kinds.
+const (
+	KindFeed  Kind = "feed"
+	KindStore Kind = "store"
+)
+
+// Post is a post as one viewer sees it.
+type Post struct {
+	ID      uuid.UUID
+	Author  accounts.Author
+	StoreID *uuid.UUID
+	// Store is nil if StoreID is nil or the store is not visible to the viewer.
+	Store        *stores.Reference
+	Kind         Kind
+	Text         string
+	ImageIDs     []uuid.UUID
+	LikeCount    int
+	CommentCount int
+	ViewCount    int
+	Liked        bool
+	Status       access.Status
+	CreatedAt    time.Time
+	EditedAt     *time.Time
+}
+
+// Service implements the operations on posts.
+type Service struct {
+	Pool  *pgxpool.Pool
+	Media *media.Service
+	Now   func() time.Time
+}

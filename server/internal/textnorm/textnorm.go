@@ -1,0 +1,56 @@
+// Package textnorm normalizes user-entered text for storage and for comparison.
+package textnorm
+
+import (
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/cases"
+	"golang.org/x/text/unicode/norm"
+)
+
+var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
+// NormalizeText returns the stored form of text: trimmed, in NFC, with LF line breaks.
+func NormalizeText(text string) string {
+	return norm.NFC.String(strings.TrimFunc(lineBreakReplacer.Replace(text), isWhitespace))
+}
+
+// NormalizeLine is NormalizeText for a single-line field: each whitespace run becomes one space.
+func NormalizeLine(text string) string {
+	return norm.NFC.String(strings.Join(strings.FieldsFunc(text, isWhitespace), " "))
+}
+
+// BuildKey returns the comparison form of text, which ignores case, width, Unicode form,
+// whitespace and invisible characters.
+func BuildKey(text string) string {
+	var key strings.Builder
+	for _, character := range text {
+		// NFKC would turn a standalone jamo into a conjoining one, and "ㅋㅠ" into "큐".
+		if isCompatibilityJamo(character) {
+			key.WriteRune(character)
+		} else {
+			key.WriteString(norm.NFKD.String(string(character)))
+		}
+	}
+	return norm.NFC.String(strings.Map(dropInvisible, cases.Fold().String(key.String())))
+}
+
+// isWhitespace includes U+FEFF because JavaScript's String.prototype.trim does.
+func isWhitespace(character rune) bool {
+	return unicode.IsSpace(character) || character == '\uFEFF'
+}
+
+func isCompatibilityJamo(character rune) bool {
+	return character >= '\u3131' && character <= '\u318E'
+}
+
+func dropInvisible(character rune) rune {
+	if unicode.In(character,
+		unicode.White_Space, unicode.Cc, unicode.Cf,
+		unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point,
+	) || character == '\u2800' { // U+2800 is the blank Braille pattern.
+		return -1
+	}
+	return character
+}

@@ -1,0 +1,2 @@
+DROP TABLE stores;
+DROP FUNCTION project_coordinate;
