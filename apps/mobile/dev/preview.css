@@ -1,0 +1,60 @@
+body {
+  background: #dcded6;
+}
+
+/* A phone draws no focus ring around a text input, and grows a multi-line one with its text. */
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+* {
+  scrollbar-width: none;
+  word-break: keep-all;
+}
+
+#root {
+  overflow: clip;
+}
+
+@media (min-width: 520px) {
+  body {
+    display: grid;
+    place-items: center;
+  }
+
+  #root {
+    width: 390px;
+    height: min(844px, 100vh) !important;
+    border-radius: 28px;
+    box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
+  }
+}
+
+.map-label {
+  color: #85857e;
+  font: 11px Pretendard-SemiBold;
+  text-align: center;
+}
+
+dialog {
+  border: 0;
+  border-radius: 16px;
+  font: 15px Pretendard-Regular;
+}
+
+dialog button {
+  display: block;
+  width: 240px;
+  min-height: 44px;
+  margin-top: 8px;
+  font: inherit;
+}
+
+.leaflet-marker-icon svg {
+  z-index: auto !important;
+}

@@ -1,0 +1,29 @@
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@sentry',
+  'supercluster',
+  'kdbush',
+  'pretendard',
+  'react-error-boundary',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['src'],
+  resolver: './tests/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./tests/mockLibraries.ts', './tests/resetApp.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!${untranspiledPackages.join('|')})`,
+    'node_modules/react-native-reanimated/plugin',
+    'node_modules/@react-native/babel-preset',
+  ],
+  testTimeout: 60_000,
+};

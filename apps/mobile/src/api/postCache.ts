@@ -1,0 +1,27 @@
+import type { ListPostsData, Post } from '@degul/api-client';
+
+import { updateCachedPages, updateCachedQueries } from './pages';
+import { queryClient } from './queryClient';
+
+export type PostFilter = Pick<NonNullable<ListPostsData['query']>, 'storeId' | 'authorId' | 'kind'>;
+
+export const postKeys = {
+  all: ['posts'],
+  lists: ['posts', 'list'],
+  list: ({ storeId, authorId, kind }: PostFilter) =>
+    ['posts', 'list', storeId ?? null, authorId ?? null, kind ?? null] as const,
+  detail: (postId: string) => ['posts', 'detail', postId] as const,
+};
+
+/** Applies `changes` to the post wherever it is cached. */
+export function updateCachedPost(postId: string, changes: Partial<Post>): void {
+  const updatePost = (post: Post): Post => (post.id === postId ? { ...post, ...changes } : post);
+
+  updateCachedQueries(postKeys.detail(postId), updatePost);
+  updateCachedPages<Post>(postKeys.lists, (posts) => posts.map(updatePost));
+}
+
+/** Restarts the requests in progress, whose responses could predate a write. */
+export function restartPostRequests(): void {
+  void queryClient.refetchQueries({ queryKey: postKeys.all, fetchStatus: 'fetching' });
+}

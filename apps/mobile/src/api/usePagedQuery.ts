@@ -1,0 +1,55 @@
+import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { PagedQuery } from '../lib/queryState';
+import { flattenPages, type Identified, keepFirstPages, type Page } from './pages';
+import { queryClient } from './queryClient';
+
+interface PagedQueryOptions<ResponsePage> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: ResponsePage }>;
+  enabled?: boolean;
+}
+
+/** Loads a cursor-paginated list and flattens its pages. */
+export function usePagedQuery<ResponsePage extends Page<Identified>>({
+  queryKey,
+  fetchPage,
+  enabled,
+}: PagedQueryOptions<ResponsePage>): PagedQuery<ResponsePage['items'][number]> & {
+  pages?: ResponsePage[];
+} {
+  const query = useInfiniteQuery({
+    queryKey,
+    enabled,
+    initialPageParam: '',
+    queryFn: async ({ pageParam, signal }) =>
+      (await fetchPage(pageParam || undefined, signal)).data,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages && flattenPages(pages), [pages]);
+
+  /** Restores the other pages on failure, so that what was loaded stays readable. */
+  async function refresh(): Promise<boolean> {
+    const loadedData = queryClient.getQueryData<InfiniteData<ResponsePage>>(queryKey);
+    queryClient.setQueryData(queryKey, loadedData && keepFirstPages(loadedData, 1));
+    const { isSuccess } = await query.refetch();
+    if (!isSuccess) {
+      queryClient.setQueryData(queryKey, loadedData);
+    }
+    return isSuccess;
+  }
+
+  return {
+    items,
+    pages,
+    isError: query.isError,
+    isPaused: query.isPaused,
+    hasNextPage: query.hasNextPage,
+    isNextPageError: query.isFetchNextPageError,
+    fetchNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
+    refetch: query.refetch,
+    refresh,
+  };
+}

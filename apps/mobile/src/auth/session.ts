@@ -1,0 +1,34 @@
+import type { Session, User } from '@degul/api-client';
+
+import { createPersistedState } from '../lib/persistedState';
+
+/** A user who has completed sign-up by choosing a nickname. */
+export type Member = User & { nickname: string };
+
+export const useSession = createPersistedState<{ session: Session | null }>('session', {
+  session: null,
+});
+
+export function getSession(): Session | null {
+  return useSession.getState().session;
+}
+
+export function setSession(session: Session | null): void {
+  useSession.setState({ session });
+}
+
+/** Ignores `user` if its session ended while the request was in progress. */
+export function updateSessionUser(user: User): void {
+  const session = getSession();
+  if (session?.user.id === user.id) {
+    setSession({ ...session, user });
+  }
+}
+
+export function isMember(user: User | undefined): user is Member {
+  return user?.nickname !== undefined;
+}
+
+export function useMember(): Member | undefined {
+  return useSession(({ session }) => (isMember(session?.user) ? session.user : undefined));
+}

@@ -1,0 +1,46 @@
+import { radii, sizes, spacing } from '@degul/theme';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { createStyles } from '../theme/createStyles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+
+interface BannerProps {
+  icon: IconName;
+  text: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ icon, text, hint, style }: BannerProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Row aria-live="polite" style={[styles.banner, style]}>
+      <Icon name={icon} color="accentText" />
+      <Row wrap justify="space-between" style={styles.texts}>
+        <AppText weight="bold" color="accentText">
+          {text}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="caption" color="accentText">
+            {hint}
+          </AppText>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.accentTint,
+  },
+  texts: { flex: 1, rowGap: 0 },
+}));

@@ -1,0 +1,76 @@
+import { radii, sizes, spacing, type Tone } from '@degul/theme';
+import type { ReactElement, ReactNode } from 'react';
+
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  text: string;
+  onPress: () => void;
+  /** The accessible name, where `text` is not enough. */
+  label?: string;
+  icon?: IconName | ReactElement;
+  /** Makes the chip a checkbox. */
+  isSelected?: boolean;
+  selectedTone?: Tone;
+  disabled?: boolean;
+}
+
+export function Chip({
+  text,
+  onPress,
+  label = text,
+  icon,
+  isSelected,
+  selectedTone,
+  disabled,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const tone = selectedTone ?? tones.primary;
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      label={label}
+      onPress={onPress}
+      disabled={disabled}
+      layoutHeight={sizes.chip}
+      style={styles.target}
+    >
+      <Row
+        style={[styles.chip, isSelected && { backgroundColor: tone.tint, borderColor: tone.text }]}
+      >
+        {typeof icon === 'string' ? <Icon name={icon} size={17} color="primaryText" /> : icon}
+        <AppText
+          variant="caption"
+          weight="semibold"
+          numberOfLines={1}
+          style={isSelected && { color: tone.text }}
+        >
+          {text}
+        </AppText>
+        {isSelected && <Icon name="checkmark-circle" size={16} style={{ color: tone.text }} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { flexShrink: 1, maxWidth: '100%' },
+  chip: {
+    minHeight: sizes.chip,
+    gap: 6,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

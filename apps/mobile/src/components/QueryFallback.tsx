@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryState } from '../lib/queryState';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface QueryFallbackProps {
+  query: QueryState;
+  skeleton: ReactNode;
+}
+
+/** The offline, error or loading state of a query that has no data. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const { t } = useTranslation();
+
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('states.offlineTitle')}
+        message={t('states.offlineMessage')}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('states.errorTitle')}
+        message={t('states.errorMessage')}
+        action={
+          <Button
+            isCompact
+            variant="outline"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => void query.refetch()}
+          />
+        }
+      />
+    );
+  }
+  return skeleton;
+}

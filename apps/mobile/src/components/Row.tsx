@@ -1,0 +1,28 @@
+import { spacing } from '@degul/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  justify?: ViewStyle['justifyContent'];
+  align?: ViewStyle['alignItems'];
+  wrap?: boolean;
+}
+
+export function Row({
+  gap = 'sm',
+  justify,
+  align = 'center',
+  wrap,
+  style,
+  ...viewProps
+}: RowProps): ReactNode {
+  const layout = { gap: spacing[gap], justifyContent: justify, alignItems: align };
+
+  return <View style={[styles.row, wrap && styles.wrap, layout, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,62 @@
+import { sizes, spacing } from '@degul/theme';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { Row } from './Row';
+
+interface StackHeaderProps {
+  title: string;
+  /** A form is closed with a cross instead of a back arrow. */
+  isForm?: boolean;
+  action?: ReactNode;
+  offlineHint?: string;
+}
+
+export function StackHeader({ title, isForm, action, offlineHint }: StackHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [actionWidth, setActionWidth] = useState<number>(sizes.touchTarget);
+
+  return (
+    <>
+      <Row style={styles.header}>
+        <View style={[styles.leading, { width: actionWidth }]}>
+          <IconButton
+            icon={isForm ? 'close' : 'chevron-back'}
+            label={t(isForm ? 'common.close' : 'common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View
+          style={styles.action}
+          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+        >
+          {action}
+        </View>
+      </Row>
+      <OfflineBanner hint={offlineHint} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 62, paddingHorizontal: spacing.gutter },
+  // As wide as the action, which centres the title, but it gives way to a long title.
+  leading: { flexShrink: 100, minWidth: sizes.touchTarget, alignItems: 'flex-start' },
+  title: { flexGrow: 1 },
+  action: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,127 @@
+import { spacing } from '@degul/theme';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../../api/errors';
+import { AppTextInput } from '../../components/AppTextInput';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { RemovableChip } from '../../components/RemovableChip';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { isValidText } from '../../lib/text';
+import { useIsOnline } from '../../lib/useIsOnline';
+import { DraftImageTile } from '../photos/DraftImageTile';
+import { useImageUploads } from '../photos/useImageUploads';
+import { ComposeAuthor } from './ComposeAuthor';
+import { ComposeToolbar } from './ComposeToolbar';
+import type { PostContent } from './postDrafts';
+import { maxPostImageCount, maxPostTextLength } from './postLimits';
+
+interface PostEditorProps {
+  title: string;
+  submitLabel: string;
+  content: PostContent;
+  /** A store post is published under its store, which cannot be changed. */
+  isStorePost: boolean;
+  isDraftSaved?: boolean;
+  onChange: (changes: Partial<PostContent>) => void;
+  onSubmit: (imageUrls: string[]) => Promise<void>;
+}
+
+export function PostEditor({
+  title,
+  submitLabel,
+  content,
+  isStorePost,
+  isDraftSaved,
+  onChange,
+  onSubmit,
+}: PostEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const uploads = useImageUploads();
+  const submission = useMutation({
+    mutationFn: () => uploads.submitWithUrls(content.images, onSubmit),
+  });
+  const { text, images, store } = content;
+
+  async function handleAddImages(): Promise<void> {
+    const pickedImages = await uploads.pickImages(maxPostImageCount - images.length);
+    onChange({ images: [...images, ...pickedImages] });
+  }
+
+  const submitButton = (
+    <Button
+      isCompact
+      label={submitLabel}
+      isLoading={submission.isPending}
+      disabled={!isOnline || uploads.isPicking || !isValidText(text, maxPostTextLength)}
+      onPress={submission.mutate}
+    />
+  );
+
+  return (
+    <Screen>
+      <StackHeader
+        isForm
+        title={title}
+        action={submitButton}
+        offlineHint={isDraftSaved ? t('compose.offlineHint') : undefined}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ComposeAuthor
+          storeName={isStorePost ? store?.name : undefined}
+          isDraftSaved={isDraftSaved}
+        />
+        {submission.isError && <ErrorText message={getErrorMessage(submission.error)} />}
+        <AppTextInput
+          multiline
+          autoFocus
+          scrollEnabled={false}
+          label={t('compose.textLabel')}
+          placeholder={t('compose.placeholder')}
+          value={text}
+          readOnly={submission.isPending}
+          onChangeText={(newText) => onChange({ text: newText })}
+          style={styles.input}
+        />
+        <Row wrap>
+          {images.map((image, index) => (
+            <DraftImageTile
+              key={index}
+              image={image}
+              index={index}
+              status={uploads.getStatus(image)}
+              onRemove={() => onChange({ images: images.filter((other) => other !== image) })}
+            />
+          ))}
+        </Row>
+        {store && !isStorePost && (
+          <RemovableChip
+            isTinted
+            icon="location"
+            text={store.name}
+            onRemove={() => onChange({ store: null })}
+          />
+        )}
+      </ScrollView>
+      <ComposeToolbar
+        content={content}
+        disabled={submission.isPending || uploads.isPicking}
+        onAddImages={() => void handleAddImages()}
+        onSelectStore={
+          isStorePost ? undefined : (selectedStore) => onChange({ store: selectedStore })
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  input: { minHeight: 104, padding: 0, fontSize: 17, lineHeight: 26 },
+});

@@ -1,0 +1,35 @@
+import type { StoreSummary } from '@degul/api-client';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStoreSearchQuery } from '../../api/stores';
+import { Sheet } from '../../components/overlays/Sheet';
+import { closeSheet } from '../../components/overlays/sheetState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { SearchBox } from '../../components/SearchBox';
+import { NoMatches } from '../search/NoMatches';
+import { StoreListSkeleton } from '../stores/StoreListSkeleton';
+import { StoreRow } from '../stores/StoreRow';
+import type { TaggedStore } from './postDrafts';
+
+export function StoreTagSheet({ onSelect }: { onSelect: (store: TaggedStore) => void }): ReactNode {
+  const { t } = useTranslation();
+  const [term, setTerm] = useState('');
+  const storesQuery = useStoreSearchQuery(term);
+
+  function handleSelect({ id, name }: StoreSummary): void {
+    onSelect({ id, name });
+    closeSheet();
+  }
+
+  return (
+    <Sheet isTall title={t('compose.tagStore')}>
+      <SearchBox label={t('compose.searchStores')} onChangeTerm={setTerm} />
+      {!storesQuery.items && <QueryFallback query={storesQuery} skeleton={<StoreListSkeleton />} />}
+      {storesQuery.items?.length === 0 && <NoMatches term={term} />}
+      {storesQuery.items?.map((store) => (
+        <StoreRow key={store.id} store={store} onPress={() => handleSelect(store)} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export const maxPostTextLength = 300;
+export const maxPostImageCount = 4;

@@ -1,0 +1,85 @@
+import type { StoreArea } from '@degul/api-client';
+import { spacing } from '@degul/theme';
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '../../components/EmptyState';
+import { SheetBackground } from '../../components/overlays/SheetBackground';
+import { SheetHandle } from '../../components/overlays/SheetHandle';
+import { QueryFallback } from '../../components/QueryFallback';
+import { tabBarClearance } from '../../components/tabBarMetrics';
+import { type Coordinate, getDistanceMeters } from '../../lib/geo';
+import { StoreListSkeleton } from '../stores/StoreListSkeleton';
+import { StoreRow } from '../stores/StoreRow';
+import { StoreListHeader } from './StoreListHeader';
+
+interface StoreListSheetProps {
+  areaQuery: UseQueryResult<StoreArea>;
+  distanceOrigin: Coordinate;
+  collapsedHeight: number;
+}
+
+export function StoreListSheet({
+  areaQuery,
+  distanceOrigin,
+  collapsedHeight,
+}: StoreListSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(() => [collapsedHeight, '78%'], [collapsedHeight]);
+
+  // While offline, the previous area's stores would pass for those of the requested area.
+  const area = areaQuery.isPaused && areaQuery.isPlaceholderData ? undefined : areaQuery.data;
+  const rows = area?.items
+    .map((store) => ({ store, distanceMeters: getDistanceMeters(distanceOrigin, store) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t('map.nearbyStores')}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={(index) => setIsExpanded(index === 1)}
+    >
+      <StoreListHeader
+        area={area}
+        isUpdating={areaQuery.isPlaceholderData && areaQuery.isFetching}
+        isExpanded={isExpanded}
+        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+      />
+      <BottomSheetFlatList
+        data={rows}
+        keyExtractor={(row) => row.store.id}
+        renderItem={({ item }) => <StoreRow {...item} />}
+        ListEmptyComponent={
+          area ? (
+            <EmptyState
+              icon="map-outline"
+              title={t('map.emptyTitle')}
+              message={t('map.emptyMessage')}
+            />
+          ) : (
+            <QueryFallback query={areaQuery} skeleton={<StoreListSkeleton />} />
+          )
+        }
+        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + tabBarClearance }}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 16, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,70 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildProblem,
+  createPendingResponse,
+  listRequests,
+  mockRoute,
+} from '../../../tests/fakeApi';
+import { buildPage, buildPost, currentUser } from '../../../tests/fixtures';
+import { findButton, getButton } from '../../../tests/queries';
+import { renderScreen } from '../../../tests/renderScreen';
+
+const likeRoute = 'POST /posts/post-1/like';
+
+beforeEach(() => mockRoute('GET /posts', buildPage([buildPost({ likeCount: 3 })])));
+
+it('shows the like before the server responds', async () => {
+  mockRoute(likeRoute, createPendingResponse());
+  const { user } = await renderScreen('Feed', { viewer: currentUser });
+
+  await user.press(await findButton('Like, 3 likes'));
+
+  expect(getButton('Unlike, 4 likes')).toBeVisible();
+});
+
+it.each([
+  [5, [true]],
+  [4, [true, false]],
+])('sends only the latest intent after %d quick taps', async (tapCount, expectedStates) => {
+  const response = createPendingResponse();
+  mockRoute(likeRoute, response);
+  const { user } = await renderScreen('Feed', { viewer: currentUser });
+
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+    await user.press(await findButton(/, [34] likes/));
+  }
+  await act(async () => response.resolve({ liked: true, likeCount: 4 }));
+
+  await waitFor(() =>
+    expect(listRequests(likeRoute).map(({ body }) => body.liked)).toEqual(expectedStates),
+  );
+});
+
+it('rolls back and offers a retry when the request fails', async () => {
+  mockRoute(likeRoute, buildProblem(503, 'unavailable'));
+  const { user } = await renderScreen('Feed', { viewer: currentUser });
+
+  await user.press(await findButton('Like, 3 likes'));
+
+  expect(await findButton('Retry')).toBeVisible();
+  expect(getButton('Like, 3 likes')).toBeVisible();
+});
+
+it('asks a visitor to sign in', async () => {
+  const { user } = await renderScreen('Feed');
+
+  await user.press(await findButton('Like, 3 likes'));
+
+  expect(screen.getByText('Sign in to Degul')).toBeVisible();
+  expect(listRequests(likeRoute)).toEqual([]);
+});
+
+it('is disabled while offline', async () => {
+  const { services } = await renderScreen('Feed', { viewer: currentUser });
+  await findButton('Like, 3 likes');
+
+  act(() => services.network.setOnline(false));
+
+  expect(getButton('Like, 3 likes')).toBeDisabled();
+});

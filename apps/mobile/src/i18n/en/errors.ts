@@ -1,0 +1,33 @@
+import type { FieldError, ProblemCode } from '@degul/api-client';
+
+export const errors = {
+  network: "Couldn't reach Degul. Check your connection and try again.",
+  storeRemoved: 'That store was removed. Choose another or remove the tag.',
+};
+
+export const problems: Record<ProblemCode, string> = {
+  malformed_request: "That didn't work. Update the app and try again.",
+  validation_failed: 'Check what you entered and try again.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  sign_in_refused: "Sign-in didn't go through. Please try again.",
+  forbidden: "You don't have permission to do that.",
+  nickname_required: 'Choose a nickname first.',
+  nickname_taken: 'That nickname is taken.',
+  not_found: 'This is no longer available.',
+  method_not_allowed: "That didn't work. Update the app and try again.",
+  body_too_large: 'That is too large to send. Photos can be up to 5 MB.',
+  image_too_large: 'That photo is too large. The limit is 5 MB.',
+  image_unsupported: 'Photos must be JPEG or PNG.',
+  image_corrupt: 'That photo is damaged. Choose another.',
+  unavailable: 'Degul is busy right now. Try again in a moment.',
+  internal: 'Something went wrong. Please try again.',
+};
+
+export const fieldErrors: Record<FieldError['code'], string> = {
+  required: 'This is required.',
+  too_short: 'Use at least {{limit}} characters.',
+  too_long: 'Use {{limit}} characters or fewer.',
+  too_many: 'Choose up to {{limit}}.',
+  invalid: "This has a format or a character that can't be used.",
+  not_found: 'This is no longer available.',
+};

@@ -1,0 +1,44 @@
+export const common = {
+  appName: '데굴',
+  back: '뒤로',
+  close: '닫기',
+  retry: '다시 시도',
+  edited: '수정됨',
+  clearText: '입력 지우기',
+  removeItem: '{{name}} 삭제',
+  deletedUser: '탈퇴한 사용자',
+};
+
+export const tabs = { Feed: '피드', Map: '지도', Search: '검색', Me: '마이' };
+
+export const states = {
+  loading: '불러오는 중',
+  loadingMore: '더 불러오는 중',
+  offline: '오프라인 상태예요',
+  offlineTitle: '오프라인에서는 볼 수 없어요',
+  offlineMessage: '인터넷에 연결되면 바로 불러올게요.',
+  errorTitle: '불러오지 못했어요',
+  errorMessage: '연결 상태를 확인하고 다시 시도해 주세요.',
+  nextPageError: '더 불러오지 못했어요.',
+  refreshError: '새로고침하지 못했어요. 잠시 후 다시 시도해 주세요.',
+};
+
+export const age = {
+  now: '방금',
+  minutes: '{{value}}분 전',
+  hours: '{{value}}시간 전',
+  days: '{{value}}일 전',
+  months: '{{value}}개월 전',
+  years: '{{value}}년 전',
+};
+
+export const photos = {
+  position: '사진 {{total}}장 중 {{position}}번째',
+  add: '사진 추가',
+  remove: '{{position}}번째 사진 삭제',
+  uploading: '올리는 중 {{percent}}%',
+  uploadFailed: '업로드 안 됨',
+  accessDenied: '사진을 추가하려면 설정에서 사진 접근을 허용해 주세요.',
+  unreadable: '사진을 열 수 없어요. JPEG나 PNG 파일을 선택해 주세요.',
+  overLimit: '앞의 {{limit}}장만 추가했어요.',
+};

@@ -1,0 +1,21 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+const invisiblePattern = /[\s\p{Cc}\p{Cf}\uFE00-\uFE0F\u115F\u1160\u3164\uFFA0\u2800]/gu;
+
+/** Returns `text` as the server stores it: trimmed, in NFC, with LF line breaks. */
+export function normalizeText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').trim().normalize('NFC');
+}
+
+/** Counts grapheme clusters as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return countGraphemes(normalizeText(text));
+}
+
+export function isBlank(text: string): boolean {
+  return text.replace(invisiblePattern, '') === '';
+}
+
+export function isValidText(text: string, maxLength: number): boolean {
+  return !isBlank(text) && countCharacters(text) <= maxLength;
+}

@@ -1,0 +1,135 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
+import { panMap } from '../../tests/FakeMapView';
+import { buildStore } from '../../tests/fixtures';
+import { findButton, getButton, queryButton } from '../../tests/queries';
+import { renderScreen } from '../../tests/renderScreen';
+
+const nearStore = buildStore({ id: 'near', name: 'Near', lat: 37.553, lng: 126.92 });
+const farStore = buildStore({ id: 'far', name: 'Far', lat: 37.565, lng: 126.92 });
+const busan = { lat: 35.15, lng: 129.06 };
+
+const getLastQuery = () => listRequests('GET /stores').at(-1).query;
+
+function renderWithPosition(result) {
+  return renderScreen('Map', {
+    prepareServices: ({ geolocation }) => geolocation.getCurrentPosition.mockResolvedValue(result),
+  });
+}
+
+it('lists stores nearest first with their distance', async () => {
+  mockRoute('GET /stores', { items: [farStore, nearStore], hasMore: false });
+
+  await renderScreen('Map');
+
+  const rows = await screen.findAllByRole('button', { name: /, [\d.]+ k?m$/ });
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(['Near, 334 m', 'Far, 1.7 km']);
+});
+
+it('shows a skeleton while loading', async () => {
+  mockRoute('GET /stores', createPendingResponse());
+
+  await renderScreen('Map');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+it('explains an empty area', async () => {
+  await renderScreen('Map');
+
+  expect(await screen.findByText('No stores here yet')).toBeVisible();
+});
+
+it('offers a retry after an error', async () => {
+  mockRoute('GET /stores', buildProblem(500, 'internal'));
+
+  await renderScreen('Map');
+
+  expect(await findButton('Retry')).toBeVisible();
+});
+
+it('asks to zoom in when more stores match', async () => {
+  mockRoute('GET /stores', { items: [nearStore], hasMore: true });
+
+  await renderScreen('Map');
+
+  expect(await screen.findByText('Zoom in to see more')).toBeVisible();
+});
+
+it('requests every selected category', async () => {
+  const { user } = await renderScreen('Map');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Figures' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Trading cards' }));
+
+  await waitFor(() => expect(getLastQuery().categories).toBe('figures,trading_cards'));
+});
+
+it('does not search after a gesture', async () => {
+  await renderScreen('Map');
+
+  panMap(busan);
+
+  await findButton('Search this area');
+  expect(getLastQuery().bbox).toMatch(/^126\./);
+});
+
+it('searches the panned area on request', async () => {
+  const { user } = await renderScreen('Map');
+  panMap(busan);
+
+  await user.press(getButton('Search this area'));
+
+  await waitFor(() => expect(getLastQuery().bbox).toMatch(/^129\./));
+});
+
+it('ignores a slow response for an earlier filter', async () => {
+  const slowResponse = createPendingResponse();
+  mockRoute('GET /stores', ({ query }) =>
+    query.categories ? { items: [nearStore] } : slowResponse,
+  );
+  const { user } = await renderScreen('Map');
+  await user.press(screen.getByRole('checkbox', { name: 'Figures' }));
+  await findButton('Near pin');
+
+  await act(async () => slowResponse.resolve({ items: [farStore] }));
+
+  expect(queryButton('Far pin')).toBeNull();
+});
+
+it('separates a cluster when it is pressed', async () => {
+  mockRoute('GET /stores', { items: [nearStore, { ...farStore, lat: 37.5535 }], hasMore: false });
+  const { user } = await renderScreen('Map');
+
+  await user.press(await findButton('2 stores, zoom in'));
+
+  expect(await findButton('Near pin')).toBeVisible();
+});
+
+it('leads to the settings when location is denied', async () => {
+  const { user, services } = await renderWithPosition({ status: 'denied' });
+
+  await user.press(await findButton('Enable location to see nearby stores'));
+
+  expect(services.geolocation.openSettings).toHaveBeenCalled();
+});
+
+it('says when the location is approximate', async () => {
+  await renderWithPosition({ status: 'located', coordinate: busan, accuracyMeters: 3000 });
+
+  expect(await findButton('Your location is approximate')).toBeVisible();
+});
+
+it('retries a location request that timed out', async () => {
+  const { user, services } = await renderWithPosition({ status: 'unavailable' });
+  services.geolocation.getCurrentPosition.mockResolvedValue({
+    status: 'located',
+    coordinate: busan,
+    accuracyMeters: 20,
+  });
+
+  await user.press(await findButton("Couldn't find your location."));
+
+  await waitFor(() => expect(getLastQuery().bbox).toMatch(/^129\./));
+});

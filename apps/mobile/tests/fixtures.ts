@@ -1,0 +1,61 @@
+export const currentUser = {
+  id: 'user-1',
+  provider: 'regionalA',
+  nickname: 'yuna_spins',
+  role: 'member',
+  createdAt: 0,
+};
+
+export const otherAuthor = { id: 'user-2', nickname: 'bori_bear' };
+
+export function buildSession(user = currentUser) {
+  return { accessToken: 'access-1', refreshToken: 'refresh-1', user };
+}
+
+export function buildPage(items, nextCursor = null) {
+  return { items, nextCursor };
+}
+
+export function buildPost(overrides) {
+  return {
+    id: 'post-1',
+    authorId: otherAuthor.id,
+    author: otherAuthor,
+    kind: 'feed',
+    text: 'Got the rare one!',
+    images: [],
+    thumbnails: [],
+    likeCount: 3,
+    commentCount: 0,
+    viewCount: 0,
+    liked: false,
+    status: 'active',
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildStore(overrides) {
+  return {
+    id: 'store-1',
+    ownerId: otherAuthor.id,
+    owner: otherAuthor,
+    name: 'Orbit Capsules',
+    categories: ['capsule_toys'],
+    description: '',
+    tags: [],
+    images: [],
+    lat: 37.5535,
+    lng: 126.9215,
+    geohash: 'wydm8b000',
+    address: '18 Jandari-ro 6-gil',
+    status: 'active',
+    postCount: 0,
+    storePostCount: 0,
+    reviewCount: 0,
+    ratingSum: 0,
+    createdAt: Date.now(),
+    updatedAt: Date.now(),
+    ...overrides,
+  };
+}
