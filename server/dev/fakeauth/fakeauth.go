@@ -33,3 +33,7 @@ func (verifier) VerifyCredential(_ context.Context, credential auth.Credential) 
 	subject := fmt.Sprintf("fake|%x", sha256.Sum256([]byte(credential.Token)))
 	return accounts.Identity{Subject: subject, InitialRole: role}, nil
 }
+
+func (verifier) RevokeLink(context.Context, string, *auth.Credential) error {
+	return nil
+}

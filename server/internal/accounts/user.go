@@ -49,4 +49,6 @@ type Identity struct {
 	Subject string
 	// InitialRole is the role of the user if the identity is new.
 	InitialRole Role
+	// IsNonceBound reports that the provider signed the credential's nonce, which must then be consumed.
+	IsNonceBound bool
 }

@@ -8,5 +8,6 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   skip-prune: true
+  exclude-operation-ids: [openWebSocket]
   name-normalizer: ToCamelCaseWithInitialisms
   prefer-skip-optional-pointer-on-container-types: true

@@ -15,16 +15,6 @@ import (
 	"degul.app/server/internal/postgres"
 )
 
-// Credential is the proof of identity that the app obtained from a provider.
-type Credential struct {
-	Token string
-}
-
-// Verifier checks one provider's credentials.
-type Verifier interface {
-	VerifyCredential(ctx context.Context, credential Credential) (accounts.Identity, error)
-}
-
 // Session is a new token pair and its user.
 type Session struct {
 	AccessToken  string
