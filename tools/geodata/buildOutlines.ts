@@ -1,41 +1,49 @@
 // Writes the backdrop of the preview map: neighbourhoods in Seoul and Busan, districts elsewhere.
 import { writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 
-import { feature } from 'topojson-client';
+import type { Feature, MultiPolygon, Position } from 'geojson';
 
-interface Area {
-  properties: { CODE: string; ENG_NM: string | null };
-  geometry: unknown;
-}
+import { type Boundary, loadBoundaries } from './boundaries';
+import { computeSquareMeters } from './geometry';
 
-const require = createRequire(import.meta.url);
+type Outline = Feature<MultiPolygon, { name: string | null }>;
+
 const outputUrl = new URL('../../apps/mobile/dev/browser/outlines.json', import.meta.url);
-const detailedProvincePattern = /^(11|26)/;
+const minIslandSquareMeters = 2_000_000;
+// In square degrees; 1e-6 is about 10,000 m².
+const minTriangleAreas = { land: 1e-6, district: 3e-5, neighborhood: 5e-8 };
 
-function loadAreas(fileName: string): Area[] {
-  const topology = require(`./node_modules/@tenqube/react-korea-bubble-map/dist/cjs/${fileName}`);
-  return feature(topology, Object.values(topology.objects)[0]).features;
+function isInSeoulOrBusan({ code }: Boundary): boolean {
+  return code.startsWith('11') || code.startsWith('26');
 }
 
-const features = [
-  ...loadAreas('sigungu-e2f2e835.js').filter(
-    (area) => !detailedProvincePattern.test(area.properties.CODE),
-  ),
-  ...loadAreas('emd-62b8c9be.js').filter((area) =>
-    detailedProvincePattern.test(area.properties.CODE),
-  ),
-]
-  .filter((area) => area.geometry)
-  .map(({ properties, geometry }) => ({
-    type: 'Feature',
-    properties: { name: properties.ENG_NM },
-    geometry,
-  }));
+function buildOutline(name: string | null, coordinates: Position[][][]): Outline {
+  return { type: 'Feature', properties: { name }, geometry: { type: 'MultiPolygon', coordinates } };
+}
 
-writeFileSync(
-  outputUrl,
-  JSON.stringify({ type: 'FeatureCollection', features }, (_key, value: unknown) =>
-    typeof value === 'number' ? Number(value.toFixed(4)) : value,
-  ),
+function roundCoordinate(_key: string, value: unknown): unknown {
+  return typeof value === 'number' ? Number(value.toFixed(4)) : value;
+}
+
+// Drawn first, so that the gaps between neighbourhood polygons do not show as water.
+const land = loadBoundaries('district', minTriangleAreas.land)
+  .filter(isInSeoulOrBusan)
+  .map(({ polygons }) => buildOutline(null, polygons));
+
+const districts = loadBoundaries('district', minTriangleAreas.district)
+  .filter((boundary) => !isInSeoulOrBusan(boundary))
+  .map(({ englishName, polygons }) =>
+    buildOutline(
+      englishName,
+      polygons.filter((polygon) => computeSquareMeters(polygon) >= minIslandSquareMeters),
+    ),
+  );
+
+const neighborhoods = loadBoundaries('neighborhood', minTriangleAreas.neighborhood)
+  .filter(isInSeoulOrBusan)
+  .map(({ englishName, polygons }) => buildOutline(englishName, polygons));
+
+const features = [...land, ...districts, ...neighborhoods].filter(
+  ({ geometry }) => geometry.coordinates.length > 0,
 );
+writeFileSync(outputUrl, JSON.stringify({ type: 'FeatureCollection', features }, roundCoordinate));
