@@ -1,20 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as Sentry from '@sentry/react-native';
+import * as Clipboard from 'expo-clipboard';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
 import Share from 'react-native-share';
 
 import type { Services } from '../types';
 import { environment } from './environment';
 import { geolocation } from './geolocation';
-import { GoogleMapView } from './GoogleMapView';
 import { imageFiles } from './imageFiles';
 import { imagePicker } from './imagePicker';
+import { GoogleMapView } from './map/GoogleMapView';
 import { createNetwork } from './network';
 import { secureStorage } from './secureStorage';
-import { signInProviders } from './signInProviders';
+import { createCrashReporter } from './sentry/crashReporter';
+import { createSignInProviders } from './signIn/signInProviders';
 
+/** Must be called before the first render, or the splash screen hides by itself. */
 export function createNativeServices(): Services {
+  const crashReporter = createCrashReporter(environment.getSentryDsn());
   const apiUrl = environment.getApiUrl();
-  Sentry.init({ dsn: environment.getSentryDsn(), maxBreadcrumbs: 0 });
+  SplashScreen.preventAutoHideAsync().catch(crashReporter.reportError);
 
   return {
     apiUrl,
@@ -25,10 +30,18 @@ export function createNativeServices(): Services {
     secureStorage,
     keyValueStorage: AsyncStorage,
     network: createNetwork(apiUrl),
-    signInProviders,
-    crashReporter: { reportError: (error) => Sentry.captureException(error) },
-    shareLink: async (title, url) => {
+    signInProviders: createSignInProviders(),
+    crashReporter,
+    async shareLink(title, url) {
       await Share.open({ title, url, failOnCancel: false });
     },
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
+    async copyText(text) {
+      await Clipboard.setStringAsync(text);
+    },
+    openWebSocket: (url) => new WebSocket(url),
+    hideSplashScreen: SplashScreen.hide,
   };
 }

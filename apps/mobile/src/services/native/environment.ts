@@ -9,7 +9,9 @@ function requireSetting(name: string, value: string | undefined): string {
 }
 
 export const environment = {
-  getApiUrl: (): string => requireSetting('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL),
+  /** Has no trailing slash. */
+  getApiUrl: (): string =>
+    requireSetting('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL).replace(/\/+$/, ''),
   getKakaoAppKey: (): string =>
     requireSetting('EXPO_PUBLIC_KAKAO_APP_KEY', process.env.EXPO_PUBLIC_KAKAO_APP_KEY),
   getGoogleWebClientId: (): string =>
@@ -17,5 +19,7 @@ export const environment = {
       'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
       process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     ),
+  getNaverClientId: (): string =>
+    requireSetting('EXPO_PUBLIC_NAVER_CLIENT_ID', process.env.EXPO_PUBLIC_NAVER_CLIENT_ID),
   getSentryDsn: (): string | undefined => process.env.EXPO_PUBLIC_SENTRY_DSN,
 };

@@ -3,26 +3,32 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type { Geolocation, PositionResult } from '../types';
 
-const positionOptions = { enableHighAccuracy: false, timeout: 10_000, maximumAge: 60_000 };
+const coarsePermission = 'android.permission.ACCESS_COARSE_LOCATION';
+const finePermission = 'android.permission.ACCESS_FINE_LOCATION';
+
+const maxPositionAgeMs = 60_000;
+const timeoutMs = 10_000;
+// On iOS the timeout keeps running while the permission dialog is open.
+const timeoutWithPromptMs = 30_000;
 
 /** Approximate location grants only the coarse permission, which is enough. */
-async function requestAndroidPermission(): Promise<boolean> {
-  const coarsePermission = 'android.permission.ACCESS_COARSE_LOCATION';
-  if (await PermissionsAndroid.check(coarsePermission)) {
-    return true;
+async function obtainAndroidPermission(canPrompt: boolean): Promise<boolean> {
+  const isGranted = await PermissionsAndroid.check(coarsePermission);
+  if (isGranted || !canPrompt) {
+    return isGranted;
   }
-  const results = await PermissionsAndroid.requestMultiple([
-    coarsePermission,
-    'android.permission.ACCESS_FINE_LOCATION',
-  ]);
+
+  const results = await PermissionsAndroid.requestMultiple([coarsePermission, finePermission]);
   return results[coarsePermission] === 'granted';
 }
 
-function readPosition(): Promise<PositionResult> {
+function readPosition({ canPrompt }: { canPrompt: boolean }): Promise<PositionResult> {
   NativeGeolocation.setRNConfiguration({
-    skipPermissionRequests: Platform.OS === 'android',
+    skipPermissionRequests: !canPrompt,
     authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
   });
+
   return new Promise((resolve) => {
     NativeGeolocation.getCurrentPosition(
       ({ coords }) =>
@@ -33,17 +39,25 @@ function readPosition(): Promise<PositionResult> {
         }),
       (error) =>
         resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-      positionOptions,
+      {
+        // High accuracy fails on Android if only the coarse permission is granted.
+        enableHighAccuracy: false,
+        maximumAge: maxPositionAgeMs,
+        timeout: canPrompt ? timeoutWithPromptMs : timeoutMs,
+      },
     );
   });
 }
 
 export const geolocation: Geolocation = {
-  async getCurrentPosition() {
-    if (Platform.OS === 'android' && !(await requestAndroidPermission())) {
-      return { status: 'denied' };
+  async getCurrentPosition(canPrompt) {
+    if (Platform.OS === 'ios') {
+      return readPosition({ canPrompt });
     }
-    return readPosition();
+
+    // The library's own Android prompt asks for precise location again on every call.
+    const isGranted = await obtainAndroidPermission(canPrompt);
+    return isGranted ? readPosition({ canPrompt: false }) : { status: 'denied' };
   },
   openSettings: () => Linking.openSettings(),
 };

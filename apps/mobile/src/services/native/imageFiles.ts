@@ -4,6 +4,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { ImageFiles } from '../types';
 
 const jpegQuality = 85;
+// The resizer applies the EXIF orientation itself.
+const rotationDegrees = 0;
+// Metadata includes the GPS position.
+const shouldKeepMetadata = false;
 
 function openDirectory(): Directory {
   const directory = new Directory(Paths.document, 'draft-images');
@@ -23,10 +27,10 @@ export const imageFiles: ImageFiles = {
       maxEdgePixels,
       'JPEG',
       jpegQuality,
-      0,
+      rotationDegrees,
       undefined,
-      false,
-      { onlyScaleDown: true },
+      shouldKeepMetadata,
+      { mode: 'contain', onlyScaleDown: true },
     );
     const file = new File(resized.uri);
     await file.move(openDirectory());
@@ -47,5 +51,10 @@ export const imageFiles: ImageFiles = {
     openDirectory()
       .list()
       .map((entry) => entry.name),
-  removeFile: (fileName) => new File(openDirectory(), fileName).delete(),
+  removeFile(fileName) {
+    const file = new File(openDirectory(), fileName);
+    if (file.exists) {
+      file.delete();
+    }
+  },
 };
