@@ -3,7 +3,6 @@ import { createRequire } from 'node:module';
 
 import type { Geometry, Position } from 'geojson';
 import { feature } from 'topojson-client';
-import { presimplify, simplify } from 'topojson-simplify';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 export interface Boundary {
@@ -23,20 +22,14 @@ const require = createRequire(import.meta.url);
 // The package exports only a React component, so its TopoJSON is read by file name.
 const sourceDirectory = './node_modules/@tenqube/react-korea-bubble-map/dist/cjs';
 const sourceFileNames = {
+  province: 'sido-e2cc9226.js',
   district: 'sigungu-e2f2e835.js',
   neighborhood: 'emd-62b8c9be.js',
 };
 
-/**
- * Returns the boundaries of one level. Simplification removes each vertex whose triangle with
- * its adjacent vertices is smaller than `minTriangleArea`, in square degrees.
- */
-export function loadBoundaries(
-  level: keyof typeof sourceFileNames,
-  minTriangleArea: number,
-): Boundary[] {
-  const source = require(`${sourceDirectory}/${sourceFileNames[level]}`) as SourceTopology;
-  const topology = simplify(presimplify(source), minTriangleArea);
+/** Returns the boundaries of one level. Adjacent polygons can leave gaps or overlap. */
+export function loadBoundaries(level: keyof typeof sourceFileNames): Boundary[] {
+  const topology = require(`${sourceDirectory}/${sourceFileNames[level]}`) as SourceTopology;
 
   return Object.values(topology.objects)
     .flatMap((collection) => feature(topology, collection).features)

@@ -13,10 +13,10 @@ const outputUrl = new URL('../../server/internal/gazetteer/gazetteer.json.gz', i
 // One unit is about a metre. decode.go has the same constant.
 const unitsPerDegree = 100_000;
 
-/** Returns [lng, lat, lng, lat, ...] in units, each relative to the previous vertex. */
-function encodeRing(ring: Position[]): number[] {
+/** Returns "lng lat lng lat ..." in units, each relative to the previous vertex. */
+function encodeRing(ring: Position[]): string {
   const values = ring.flat().map((degrees) => Math.round(degrees * unitsPerDegree));
-  return values.map((value, index) => value - (values[index - 2] ?? 0));
+  return values.map((value, index) => value - (values[index - 2] ?? 0)).join(' ');
 }
 
 function serializeEntries(entries: Entry[]): string {

@@ -1,6 +1,7 @@
 // Writes the backdrop of the preview map: neighbourhoods in Seoul and Busan, districts elsewhere.
 import { writeFileSync } from 'node:fs';
 
+import { simplify } from '@turf/simplify';
 import type { Feature, MultiPolygon, Position } from 'geojson';
 
 import { type Boundary, loadBoundaries } from './boundaries';
@@ -10,8 +11,8 @@ type Outline = Feature<MultiPolygon, { name: string | null }>;
 
 const outputUrl = new URL('../../apps/mobile/dev/browser/outlines.json', import.meta.url);
 const minIslandSquareMeters = 2_000_000;
-// In square degrees; 1e-6 is about 10,000 m².
-const minTriangleAreas = { land: 1e-6, district: 3e-5, neighborhood: 5e-8 };
+// About 300 m.
+const toleranceDegrees = 0.003;
 
 function isInSeoulOrBusan({ code }: Boundary): boolean {
   return code.startsWith('11') || code.startsWith('26');
@@ -25,21 +26,28 @@ function roundCoordinate(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(4)) : value;
 }
 
-// Drawn first, so that the gaps between neighbourhood polygons do not show as water.
-const land = loadBoundaries('district', minTriangleAreas.land)
-  .filter(isInSeoulOrBusan)
-  .map(({ polygons }) => buildOutline(null, polygons));
-
-const districts = loadBoundaries('district', minTriangleAreas.district)
-  .filter((boundary) => !isInSeoulOrBusan(boundary))
-  .map(({ englishName, polygons }) =>
-    buildOutline(
-      englishName,
-      polygons.filter((polygon) => computeSquareMeters(polygon) >= minIslandSquareMeters),
-    ),
+/** Removes small islands and fine detail. */
+function simplifyPolygons(polygons: Position[][][]): Position[][][] {
+  const coordinates = polygons.filter(
+    (polygon) => computeSquareMeters(polygon) >= minIslandSquareMeters,
   );
+  const geometry: MultiPolygon = { type: 'MultiPolygon', coordinates };
+  return simplify(geometry, { tolerance: toleranceDegrees, highQuality: true }).coordinates;
+}
 
-const neighborhoods = loadBoundaries('neighborhood', minTriangleAreas.neighborhood)
+// Drawn first, so that the gaps between the other polygons do not show as water.
+const land = loadBoundaries('province').map((province) =>
+  buildOutline(
+    null,
+    isInSeoulOrBusan(province) ? province.polygons : simplifyPolygons(province.polygons),
+  ),
+);
+
+const districts = loadBoundaries('district')
+  .filter((district) => !isInSeoulOrBusan(district))
+  .map(({ englishName, polygons }) => buildOutline(englishName, simplifyPolygons(polygons)));
+
+const neighborhoods = loadBoundaries('neighborhood')
   .filter(isInSeoulOrBusan)
   .map(({ englishName, polygons }) => buildOutline(englishName, polygons));
 

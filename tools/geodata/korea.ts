@@ -13,8 +13,6 @@ type ProvinceRow = Record<
 type Names = Pick<Entry, 'koreanName' | 'englishName' | 'alternateNames'>;
 
 const timeZone = 'Asia/Seoul';
-// About 200 m².
-const minTriangleArea = 2e-8;
 const provinceProminence = 85;
 const cityDefaults = { zoom: 11, prominence: 70, timeZone };
 const districtDefaults = { zoom: 13, prominence: 65, timeZone };
@@ -24,10 +22,10 @@ const neighborhoodDefaults = { zoom: 14, prominence: 50, timeZone };
 export function buildKoreanEntries(): Entry[] {
   const entriesByCode = new Map<string, Entry>();
   addProvinces(entriesByCode);
-  for (const boundary of loadBoundaries('district', minTriangleArea)) {
+  for (const boundary of loadBoundaries('district')) {
     addDistrict(entriesByCode, boundary);
   }
-  for (const boundary of loadBoundaries('neighborhood', minTriangleArea)) {
+  for (const boundary of loadBoundaries('neighborhood')) {
     addNeighborhood(entriesByCode, boundary);
   }
 

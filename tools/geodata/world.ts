@@ -7,7 +7,7 @@ import { readTable } from './tables';
 
 type KoreanNameRow = Record<'countryCode' | 'englishName' | 'koreanName', string>;
 
-const minPopulation = 50_000;
+const minPopulation = 100_000;
 const minProminence = 35;
 const cityZoom = 11;
 const townZoom = 14;

@@ -4,7 +4,10 @@ import (
 	"bytes"
 	"compress/gzip"
 	"encoding/json"
+	"errors"
 	"slices"
+	"strconv"
+	"strings"
 
 	"github.com/paulmach/orb"
 )
@@ -18,16 +21,13 @@ type record struct {
 	KoreanName     string   `json:"koreanName"`
 	AlternateNames []string `json:"alternateNames"`
 	// ParentIndex refers to an earlier record.
-	ParentIndex *int            `json:"parentIndex"`
-	Center      *orb.Point      `json:"center"`
-	Zoom        int             `json:"zoom"`
-	Prominence  float64         `json:"prominence"`
-	TimeZone    string          `json:"timeZone"`
-	Polygons    [][]encodedRing `json:"polygons"`
+	ParentIndex *int       `json:"parentIndex"`
+	Center      *orb.Point `json:"center"`
+	Zoom        int        `json:"zoom"`
+	Prominence  float64    `json:"prominence"`
+	TimeZone    string     `json:"timeZone"`
+	Polygons    [][]string `json:"polygons"`
 }
-
-// encodedRing is [lng, lat, lng, lat, ...] in units, each relative to the previous vertex.
-type encodedRing []int32
 
 // decodeEntries decodes a gzipped JSON array of records.
 func decodeEntries(data []byte) ([]*entry, error) {
@@ -49,7 +49,10 @@ func decodeEntries(data []byte) ([]*entry, error) {
 			return nil, err
 		}
 
-		decoded := buildEntry(source)
+		decoded, err := decodeEntry(source)
+		if err != nil {
+			return nil, err
+		}
 		if source.ParentIndex != nil {
 			decoded.parent = entries[*source.ParentIndex]
 		}
@@ -58,7 +61,7 @@ func decodeEntries(data []byte) ([]*entry, error) {
 	return entries, nil
 }
 
-func buildEntry(source record) *entry {
+func decodeEntry(source record) (*entry, error) {
 	names := slices.Compact(append([]string{source.EnglishName, source.KoreanName}, source.AlternateNames...))
 	keys := make([]string, len(names))
 	for i, name := range names {
@@ -67,8 +70,12 @@ func buildEntry(source record) *entry {
 
 	boundary := make(orb.MultiPolygon, len(source.Polygons))
 	for i, rings := range source.Polygons {
-		for _, ring := range rings {
-			boundary[i] = append(boundary[i], decodeRing(ring))
+		for _, encodedRing := range rings {
+			ring, err := decodeRing(encodedRing)
+			if err != nil {
+				return nil, err
+			}
+			boundary[i] = append(boundary[i], ring)
 		}
 	}
 
@@ -82,16 +89,25 @@ func buildEntry(source record) *entry {
 		timeZone:    source.TimeZone,
 		boundary:    boundary,
 		boundingBox: boundary.Bound(),
-	}
+	}, nil
 }
 
-func decodeRing(deltas encodedRing) orb.Ring {
-	ring := make(orb.Ring, len(deltas)/2)
-	var lng, lat int32
+// decodeRing parses "lng lat lng lat ...": integer units, each relative to the previous vertex.
+// A string decodes several times faster than a JSON array of numbers.
+func decodeRing(encodedRing string) (orb.Ring, error) {
+	fields := strings.Fields(encodedRing)
+	ring := make(orb.Ring, len(fields)/2)
+
+	var lng, lat int
 	for i := range ring {
-		lng += deltas[2*i]
-		lat += deltas[2*i+1]
+		lngDelta, lngErr := strconv.Atoi(fields[2*i])
+		latDelta, latErr := strconv.Atoi(fields[2*i+1])
+		if err := errors.Join(lngErr, latErr); err != nil {
+			return nil, err
+		}
+
+		lng, lat = lng+lngDelta, lat+latDelta
 		ring[i] = orb.Point{float64(lng) / unitsPerDegree, float64(lat) / unitsPerDegree}
 	}
-	return ring
+	return ring, nil
 }
