@@ -16,6 +16,8 @@ exit_with_error() {
   exit 1
 }
 
+node --test-reporter=spec "$repository_root/scripts/checkNativeProjects.mjs"
+
 cd "$repository_root/apps/mobile"
 for platform in ios android; do
   bundle="$output_directory/$platform.js"

@@ -1,0 +1,3 @@
+<resources>
+  <color name="app_background">#111512</color>
+</resources>
