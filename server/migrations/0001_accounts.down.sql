@@ -1,1 +1,1 @@
-DROP TABLE refresh_tokens, sessions, users;
+DROP TABLE idempotency_keys, blocks, nonces, refresh_tokens, sessions, users;

@@ -9,3 +9,4 @@ CREATE TABLE images (
     deleted_at timestamptz
 );
 CREATE INDEX images_parent_index ON images (parent_id);
+CREATE INDEX images_deleted_index ON images (deleted_at) WHERE deleted_at IS NOT NULL;

@@ -1,2 +1,3 @@
-DROP TABLE stores;
-DROP FUNCTION project_coordinate;
+DROP TABLE saved_stores, stores;
+DROP FUNCTION find_next_open_change, is_open, get_minute_of_week, project_coordinate;
+DROP DOMAIN report_reason;

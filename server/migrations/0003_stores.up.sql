@@ -1,9 +1,14 @@
+CREATE DOMAIN report_reason AS text CHECK (
+    VALUE IN ('spam', 'scam', 'harassment', 'inappropriate', 'false_information', 'closed_down', 'other')
+);
+
 CREATE TABLE stores (
     id               uuid PRIMARY KEY,
     owner_id         uuid NOT NULL REFERENCES users,
-    idempotency_key  text,
     name             text NOT NULL,
-    name_key         text NOT NULL,
+    name_key         text COLLATE "C" NOT NULL,
+    -- The comparison keys of the name, the address and the tags, separated by spaces.
+    search_key       text NOT NULL,
     categories       text[] NOT NULL CHECK (
         cardinality(categories) BETWEEN 1 AND 3
         AND categories <@ '{capsule_toys,figures,character_goods,trading_cards,lottery_prize_goods,other}'
@@ -17,14 +22,21 @@ CREATE TABLE stores (
     lng              double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
     geohash          text NOT NULL CHECK (length(geohash) = 9),
     address          text NOT NULL,
+    -- The check fails for a zone that PostgreSQL does not know, which would make reads fail.
+    time_zone        text NOT NULL CHECK (timestamptz 'epoch' AT TIME ZONE time_zone IS NOT NULL),
+    opening_hours    jsonb NOT NULL,
+    -- opening_hours as minutes from Monday 00:00, for the previous, current and next week.
+    -- NULL if the hours are unknown.
+    open_minutes     int4multirange,
     status           text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'hidden', 'deleted')),
+    hidden_reason    report_reason,
     post_count       integer NOT NULL DEFAULT 0 CHECK (post_count >= 0),
     store_post_count integer NOT NULL DEFAULT 0 CHECK (store_post_count >= 0),
     review_count     integer NOT NULL DEFAULT 0 CHECK (review_count >= 0),
     rating_sum       integer NOT NULL DEFAULT 0 CHECK (rating_sum >= 0),
+    rating_counts    integer[] NOT NULL DEFAULT '{0,0,0,0,0}' CHECK (0 <= ALL(rating_counts)),
     created_at       timestamptz NOT NULL,
     updated_at       timestamptz NOT NULL,
-    UNIQUE (owner_id, idempotency_key),
     UNIQUE (id, owner_id)
 );
 
@@ -37,3 +49,35 @@ CREATE FUNCTION project_coordinate(lng double precision, lat double precision) R
 CREATE INDEX stores_location_index ON stores USING gist (project_coordinate(lng, lat))
     WHERE status <> 'deleted';
 CREATE INDEX stores_newest_index ON stores (created_at, id) WHERE status <> 'deleted';
+CREATE INDEX stores_owner_index ON stores (owner_id, created_at, id) WHERE status <> 'deleted';
+
+CREATE FUNCTION get_minute_of_week(local_time timestamp) RETURNS integer
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN floor(date_part('epoch', local_time - date_trunc('week', local_time)) / 60);
+
+-- Returns NULL if the hours are unknown.
+CREATE FUNCTION is_open(open_minutes int4multirange, local_time timestamp) RETURNS boolean
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN open_minutes @> get_minute_of_week(local_time);
+
+-- Returns the local time at which is_open next changes, or NULL if it never does.
+CREATE FUNCTION find_next_open_change(open_minutes int4multirange, local_time timestamp) RETURNS timestamp
+    LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+    current_minute integer := get_minute_of_week(local_time);
+    next_seven_days int4multirange := multirange(int4range(current_minute, current_minute + 7 * 24 * 60));
+    change_minute integer := CASE
+        WHEN is_open(open_minutes, local_time) THEN lower(next_seven_days - open_minutes)
+        ELSE lower(next_seven_days * open_minutes)
+    END;
+BEGIN
+    RETURN date_trunc('week', local_time) + make_interval(mins => change_minute);
+END $$;
+
+CREATE TABLE saved_stores (
+    user_id    uuid NOT NULL REFERENCES users,
+    store_id   uuid NOT NULL REFERENCES stores,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, store_id)
+);
+CREATE INDEX saved_stores_store_index ON saved_stores (store_id);

@@ -1,17 +1,17 @@
 CREATE TABLE posts (
-    id              uuid PRIMARY KEY,
-    author_id       uuid NOT NULL REFERENCES users,
-    idempotency_key text,
-    store_id        uuid REFERENCES stores,
-    kind            text NOT NULL CHECK (kind IN ('feed', 'store')),
+    id             uuid PRIMARY KEY,
+    author_id      uuid NOT NULL REFERENCES users,
+    store_id       uuid REFERENCES stores,
+    kind           text NOT NULL CHECK (kind IN ('feed', 'store')),
     -- NULL for a feed post, which exempts it from posts_store_owner_check.
-    store_owner_id  uuid GENERATED ALWAYS AS (CASE WHEN kind = 'store' THEN author_id END) STORED,
-    text            text NOT NULL,
-    image_ids       uuid[] NOT NULL CHECK (cardinality(image_ids) <= 4),
-    status          text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'hidden', 'deleted')),
-    created_at      timestamptz NOT NULL,
-    edited_at       timestamptz,
-    UNIQUE (author_id, idempotency_key),
+    store_owner_id uuid GENERATED ALWAYS AS (CASE WHEN kind = 'store' THEN author_id END) STORED,
+    text           text NOT NULL,
+    text_key       text COLLATE "C" NOT NULL,
+    image_ids      uuid[] NOT NULL CHECK (cardinality(image_ids) <= 4),
+    status         text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'hidden', 'deleted')),
+    hidden_reason  report_reason,
+    created_at     timestamptz NOT NULL,
+    edited_at      timestamptz,
     CHECK (kind = 'feed' OR store_id IS NOT NULL),
     CONSTRAINT posts_store_owner_check
         FOREIGN KEY (store_id, store_owner_id) REFERENCES stores (id, owner_id)
@@ -47,6 +47,21 @@ BEGIN
 END $$;
 CREATE TRIGGER update_like_count AFTER INSERT OR DELETE ON likes
     FOR EACH ROW EXECUTE FUNCTION update_like_count();
+
+CREATE TABLE post_views (
+    user_id         uuid NOT NULL REFERENCES users,
+    post_id         uuid NOT NULL REFERENCES posts,
+    last_counted_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, post_id)
+);
+
+CREATE FUNCTION update_view_count() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE post_counters SET view_count = view_count + 1 WHERE post_id = NEW.post_id;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER update_view_count AFTER INSERT OR UPDATE OF last_counted_at ON post_views
+    FOR EACH ROW EXECUTE FUNCTION update_view_count();
 
 CREATE FUNCTION update_store_post_counts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,4 +1,4 @@
-// Command degul is the production server.
+// Command degul is the production server and its operator commands.
 package main
 
 import (
@@ -14,33 +14,70 @@ import (
 	"degul.app/server/internal/app"
 	"degul.app/server/internal/cli"
 	"degul.app/server/internal/config"
+	"degul.app/server/internal/gazetteer"
+	"degul.app/server/internal/identity"
+	"degul.app/server/internal/mail"
 	"degul.app/server/internal/postgres"
 )
 
-var errUsage = errors.New("usage: degul serve | migrate")
+var errUsage = errors.New(
+	"usage: degul serve | migrate | grant-moderator NICKNAME | revoke-moderator NICKNAME | delete-account NICKNAME")
+
+type command func(context.Context, config.Config) error
 
 func main() {
-	cli.RunMain(runCommand)
+	cli.RunMain(func(ctx context.Context) error {
+		return runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()))
+	})
 }
 
-func runCommand(ctx context.Context) error {
-	if len(os.Args) != 2 {
-		return errUsage
-	}
-	cfg, err := config.Load(env.ToMap(os.Environ()))
+func runCommand(ctx context.Context, args []string, environment map[string]string) error {
+	run, err := parseCommand(args)
 	if err != nil {
 		return err
 	}
-
-	switch os.Args[1] {
-	case "serve":
-		return app.Run(ctx, cfg, app.Dependencies{
-			Logger: slog.New(slog.NewJSONHandler(os.Stdout, nil)),
-			Now:    time.Now,
-		})
-	case "migrate":
-		return postgres.MigrateUp(ctx, cfg.DatabaseURL)
-	default:
-		return errUsage
+	cfg, err := config.Load(environment)
+	if err != nil {
+		return err
 	}
+	return run(ctx, cfg)
+}
+
+func parseCommand(args []string) (command, error) {
+	switch {
+	case len(args) == 1 && args[0] == "serve":
+		return serveAPI, nil
+	case len(args) == 1 && args[0] == "migrate":
+		return migrateDatabase, nil
+	case len(args) == 2 && memberOperations[args[0]] != nil:
+		return newMemberCommand(memberOperations[args[0]], args[1]), nil
+	default:
+		return nil, errUsage
+	}
+}
+
+func serveAPI(ctx context.Context, cfg config.Config) error {
+	dependencies, err := createDependencies(cfg)
+	if err != nil {
+		return err
+	}
+	return app.Run(ctx, cfg, dependencies)
+}
+
+func migrateDatabase(ctx context.Context, cfg config.Config) error {
+	return postgres.MigrateUp(ctx, cfg.DatabaseURL)
+}
+
+func createDependencies(cfg config.Config) (app.Dependencies, error) {
+	verifiers, verifiersErr := identity.NewVerifiers(cfg.Identity, cfg.PublicURL, time.Now)
+	mailer, mailerErr := mail.NewSMTPMailer(cfg.SMTP)
+	places, placesErr := gazetteer.Load()
+
+	return app.Dependencies{
+		Verifiers: verifiers,
+		Gazetteer: places,
+		Mailer:    mailer,
+		Logger:    slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Now:       time.Now,
+	}, errors.Join(verifiersErr, mailerErr, placesErr)
 }

@@ -29,7 +29,8 @@ func LoadDatabase() (Database, error) {
 	if err != nil || !strings.HasPrefix(parsed.Scheme, "postgres") || len(parsed.Path) < 2 {
 		return Database{}, errors.New("DATABASE_URL must have the form postgres://user:password@host:port/database")
 	}
-	return Database{url: *parsed}, nil
+	// Development and test data need not survive a crash of PostgreSQL.
+	return Database{url: *parsed}.WithParameter("synchronous_commit", "off"), nil
 }
 
 // WithName returns another database on the same server.
@@ -41,6 +42,14 @@ func (d Database) WithName(name string) Database {
 // WithRandomName returns a database on the same server whose name is prefix and a random suffix.
 func (d Database) WithRandomName(prefix string) Database {
 	return d.WithName(prefix + "_" + strings.ToLower(rand.Text()))
+}
+
+// WithParameter returns the same database with a connection parameter added to its URL.
+func (d Database) WithParameter(name, value string) Database {
+	query := d.url.Query()
+	query.Set(name, value)
+	d.url.RawQuery = query.Encode()
+	return d
 }
 
 // Name returns the name of the database.
@@ -60,7 +69,8 @@ func (d Database) CreateAndMigrate(ctx context.Context) error {
 		return err
 	}
 
-	if err := d.CreateFromTemplate(ctx, d.WithName("template0")); err != nil {
+	// The C locale knows nothing about Korean, which shows that no query depends on the locale.
+	if err := d.execOnServer(ctx, "CREATE DATABASE "+d.quoteName()+" ENCODING 'UTF8' LOCALE 'C' TEMPLATE template0"); err != nil {
 		return err
 	}
 	return postgres.MigrateUp(ctx, d.URL())
@@ -68,7 +78,7 @@ func (d Database) CreateAndMigrate(ctx context.Context) error {
 
 // CreateFromTemplate creates the database as a copy of template.
 func (d Database) CreateFromTemplate(ctx context.Context, template Database) error {
-	return d.execOnServer(ctx, "CREATE DATABASE "+d.quoteName()+" ENCODING 'UTF8' TEMPLATE "+template.quoteName())
+	return d.execOnServer(ctx, "CREATE DATABASE "+d.quoteName()+" TEMPLATE "+template.quoteName())
 }
 
 // Drop removes the database if it exists, closing its connections.

@@ -2,15 +2,11 @@ package seed
 
 import (
 	"context"
-	"embed"
 	"path"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/media"
 )
-
-//go:embed images/*/*.jpg
-var imageFiles embed.FS
 
 // uploadImages uploads images/<directory>/<name>.jpg for each of names and returns the URLs.
 func (s *seeder) uploadImages(
@@ -18,7 +14,7 @@ func (s *seeder) uploadImages(
 ) ([]string, error) {
 	urls := make([]string, len(names))
 	for index, name := range names {
-		file, err := imageFiles.Open(path.Join("images", directory, name+".jpg"))
+		file, err := files.Open(path.Join("images", directory, name+".jpg"))
 		if err != nil {
 			return nil, err
 		}

@@ -2,10 +2,25 @@ package seed
 
 import (
 	"context"
+	"time"
 
+	"degul.app/server/internal/access"
 	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/auth"
 )
+
+const memberAge = 100 * 24 * time.Hour
+
+type memberRecord struct {
+	Nickname string
+	Provider accounts.Provider
+	Token    string
+	Avatar   string
+}
+
+func (s *seeder) createMembers(ctx context.Context) error {
+	return createFromFile(ctx, "members.yaml", s.createMember)
+}
 
 func (s *seeder) createMember(ctx context.Context, record memberRecord) error {
 	s.age = memberAge
@@ -14,7 +29,7 @@ func (s *seeder) createMember(ctx context.Context, record memberRecord) error {
 		return err
 	}
 	profile := accounts.ProfileInput{Nickname: record.Nickname}
-	if _, err := s.services.Accounts.UpdateProfile(ctx, session.User.ID, profile); err != nil {
+	if _, err := s.services.Accounts.UpdateProfile(ctx, access.Viewer{UserID: session.User.ID}, profile); err != nil {
 		return err
 	}
 
@@ -30,6 +45,6 @@ func (s *seeder) createMember(ctx context.Context, record memberRecord) error {
 		return err
 	}
 	profile.AvatarURL = &avatarURLs[0]
-	_, err = s.services.Accounts.UpdateProfile(ctx, member.UserID, profile)
+	_, err = s.services.Accounts.UpdateProfile(ctx, member, profile)
 	return err
 }

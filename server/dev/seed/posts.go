@@ -2,32 +2,58 @@ package seed
 
 import (
 	"context"
+	"time"
 
+	"degul.app/server/internal/access"
 	"degul.app/server/internal/posts"
 )
 
-func (s *seeder) createPost(ctx context.Context, record postRecord) error {
-	s.age = record.Age
-	author := s.memberByName[record.Author]
-	imageURLs, err := s.uploadImages(ctx, author, "posts", record.Images...)
-	if err != nil {
-		return err
-	}
+type postRecord struct {
+	Age       time.Duration
+	Author    string
+	Store     string
+	Kind      posts.Kind
+	Likes     int
+	Images    []string
+	Text      string
+	imageURLs []string
+}
 
-	input := posts.Input{Text: record.Text, Kind: record.Kind, ImageURLs: imageURLs}
+func (s *seeder) createPosts(ctx context.Context) error {
+	return uploadAndCreateFromFile(ctx, "posts.yaml", s.uploadPostImages, s.createPost)
+}
+
+func (s *seeder) uploadPostImages(ctx context.Context, record *postRecord) (err error) {
+	record.imageURLs, err = s.uploadImages(ctx, s.memberByName[record.Author], "posts", record.Images...)
+	return err
+}
+
+func (s *seeder) createPost(ctx context.Context, record *postRecord) error {
+	s.age = record.Age
+	input := posts.Input{Text: record.Text, Kind: record.Kind, ImageURLs: record.imageURLs}
 	if record.Store != "" {
 		input.StoreID = new(s.storeIDByName[record.Store])
 	}
-	post, err := s.services.Posts.CreatePost(ctx, author, input, nil)
+	post, err := s.services.Posts.CreatePost(ctx, s.memberByName[record.Author], input, nil)
 	if err != nil {
 		return err
 	}
+	s.contentIDByText[post.Text] = post.ID
 
-	// The likes come from the end of the list, which leaves the first test login posts to like.
-	for _, member := range s.members[len(s.members)-record.Likes:] {
+	for _, member := range s.listLastMembers(record.Likes + len(record.Images)) {
+		if _, err := s.services.Posts.RecordView(ctx, member, post.ID); err != nil {
+			return err
+		}
+	}
+	for _, member := range s.listLastMembers(record.Likes) {
 		if _, err := s.services.Posts.SetLike(ctx, member, post.ID, true); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// listLastMembers takes members from the end of the list, which leaves the first test login posts to like.
+func (s *seeder) listLastMembers(count int) []access.Viewer {
+	return s.members[max(len(s.members)-count, 0):]
 }

@@ -1,9 +1,13 @@
 // Package seed fills a development database with a sample community, through the real services.
+//
+// The records are in data/. Members, stores and contact details are fictional, and an `age` is the
+// time before the moment of seeding.
 package seed
 
 import (
 	"context"
-	"fmt"
+	"embed"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,7 +18,8 @@ import (
 	"degul.app/server/internal/httpapi"
 )
 
-const memberAge = 100 * 24 * time.Hour
+//go:embed data images/*/*.jpg
+var files embed.FS
 
 type seeder struct {
 	services httpapi.Services
@@ -23,11 +28,17 @@ type seeder struct {
 	members       []access.Viewer
 	memberByName  map[string]access.Viewer
 	storeIDByName map[string]uuid.UUID
+	// contentIDByText holds the posts, comments and reviews.
+	contentIDByText map[string]uuid.UUID
 }
 
-// PopulateIfEmpty creates the content of community.yaml unless the database has a user.
+// PopulateIfEmpty creates the sample community unless the database has a user.
 func PopulateIfEmpty(ctx context.Context, cfg config.Config, dependencies app.Dependencies) error {
-	s := &seeder{memberByName: map[string]access.Viewer{}, storeIDByName: map[string]uuid.UUID{}}
+	s := &seeder{
+		memberByName:    map[string]access.Viewer{},
+		storeIDByName:   map[string]uuid.UUID{},
+		contentIDByText: map[string]uuid.UUID{},
+	}
 	dependencies.Now = func() time.Time { return time.Now().Add(-s.age) }
 
 	application, err := app.New(ctx, cfg, dependencies)
@@ -44,28 +55,23 @@ func PopulateIfEmpty(ctx context.Context, cfg config.Config, dependencies app.De
 	}
 
 	dependencies.Logger.InfoContext(ctx, "seeding the sample community")
-	return s.createCommunity(ctx)
-}
-
-func (s *seeder) createCommunity(ctx context.Context) error {
-	content, err := loadCommunity()
-	if err != nil {
-		return err
-	}
-	if err := createEach(ctx, content.Members, s.createMember); err != nil {
-		return err
-	}
-	if err := createEach(ctx, content.Stores, s.createStore); err != nil {
-		return err
-	}
-	return createEach(ctx, content.Posts, s.createPost)
-}
-
-func createEach[Record any](ctx context.Context, records []Record, create func(context.Context, Record) error) error {
-	for _, record := range records {
-		if err := create(ctx, record); err != nil {
-			return fmt.Errorf("seed %+v: %w", record, err)
+	for _, createRecords := range []func(context.Context) error{
+		s.createMembers, s.createStores, s.createSubscriptions, s.createPosts,
+		s.createComments, s.createReviews, s.createGoodsTags, s.createReports,
+	} {
+		if err := createRecords(ctx); err != nil {
+			return err
 		}
 	}
-	return nil
+	return s.fillInboxes(ctx, application)
+}
+
+// findContentID returns the post, comment or review whose text starts with prefix, or uuid.Nil.
+func (s *seeder) findContentID(prefix string) uuid.UUID {
+	for text, id := range s.contentIDByText {
+		if strings.HasPrefix(text, prefix) {
+			return id
+		}
+	}
+	return uuid.Nil
 }

@@ -2,30 +2,72 @@ package seed
 
 import (
 	"context"
+	"slices"
+	"time"
 
 	"degul.app/server/internal/stores"
 )
 
-func (s *seeder) createStore(ctx context.Context, record storeRecord) error {
-	s.age = record.Age
-	owner := s.memberByName[record.Owner]
-	imageURLs, err := s.uploadImages(ctx, owner, ".", record.Images...)
-	if err != nil {
-		return err
-	}
+type storeRecord struct {
+	Name        string
+	Owner       string
+	Age         time.Duration
+	Categories  []string
+	Position    [2]float64
+	Address     string
+	Description string
+	Tags        []string
+	Phone       string
+	Website     string
+	Hours       *hoursRecord
+	Images      []string
+	imageURLs   []string
+}
 
-	store, err := s.services.Stores.CreateStore(ctx, owner, stores.Input{
-		Name:        record.Name,
-		Categories:  record.Categories,
-		Lat:         record.Position[0],
-		Lng:         record.Position[1],
-		Address:     record.Address,
-		Description: record.Description,
-		Tags:        record.Tags,
-		ImageURLs:   imageURLs,
-		Phone:       record.Phone,
-		Website:     record.Website,
+type hoursRecord struct {
+	Opens  string
+	Closes string
+	Closed []int
+}
+
+func (s *seeder) createStores(ctx context.Context) error {
+	return uploadAndCreateFromFile(ctx, "stores.yaml", s.uploadStoreImages, s.createStore)
+}
+
+func (s *seeder) uploadStoreImages(ctx context.Context, record *storeRecord) (err error) {
+	record.imageURLs, err = s.uploadImages(ctx, s.memberByName[record.Owner], ".", record.Images...)
+	return err
+}
+
+func (s *seeder) createStore(ctx context.Context, record *storeRecord) error {
+	s.age = record.Age
+	store, err := s.services.Stores.CreateStore(ctx, s.memberByName[record.Owner], stores.Input{
+		Name:         record.Name,
+		Categories:   record.Categories,
+		Lat:          record.Position[0],
+		Lng:          record.Position[1],
+		Address:      record.Address,
+		Description:  record.Description,
+		Tags:         record.Tags,
+		ImageURLs:    record.imageURLs,
+		Phone:        record.Phone,
+		Website:      record.Website,
+		OpeningHours: buildOpeningHours(record.Hours),
 	}, nil)
 	s.storeIDByName[record.Name] = store.ID
 	return err
+}
+
+func buildOpeningHours(record *hoursRecord) []stores.DailyHours {
+	if record == nil {
+		return nil
+	}
+
+	var openingHours []stores.DailyHours
+	for weekday := 1; weekday <= 7; weekday++ {
+		if !slices.Contains(record.Closed, weekday) {
+			openingHours = append(openingHours, stores.DailyHours{Weekday: weekday, OpensAt: record.Opens, ClosesAt: record.Closes})
+		}
+	}
+	return openingHours
 }

@@ -13,6 +13,9 @@ var (
 		"the token is missing, invalid, expired or revoked")
 	ErrNicknameRequired = apperror.New(apperror.KindForbidden, "nickname_required",
 		"a nickname must be set with PUT /me before writing")
+	ErrSuspended    = apperror.New(apperror.KindForbidden, "suspended", "a suspended member cannot publish")
+	ErrNotAuthor    = apperror.NewForbidden("only the author or owner can change this content")
+	ErrNotModerator = apperror.NewForbidden("the moderator role is required")
 )
 
 // Viewer is the sender of a request. The zero value is a visitor.
@@ -20,6 +23,7 @@ type Viewer struct {
 	UserID      uuid.UUID
 	IsModerator bool
 	HasNickname bool
+	IsSuspended bool
 }
 
 // IsSignedIn reports whether the viewer has a session.
@@ -34,6 +38,25 @@ func (v Viewer) CheckCanWrite() error {
 	}
 	if !v.HasNickname {
 		return ErrNicknameRequired
+	}
+	if v.IsSuspended {
+		return ErrSuspended
+	}
+	return nil
+}
+
+// CheckIsAuthor returns ErrNotAuthor unless the viewer is authorID.
+func (v Viewer) CheckIsAuthor(authorID uuid.UUID) error {
+	if v.UserID != authorID {
+		return ErrNotAuthor
+	}
+	return nil
+}
+
+// CheckIsModerator returns ErrNotModerator unless the viewer has the moderator role.
+func (v Viewer) CheckIsModerator() error {
+	if !v.IsModerator {
+		return ErrNotModerator
 	}
 	return nil
 }

@@ -6,7 +6,7 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// Status is the moderation state of a post, comment, review or store.
+// Status is the moderation state of a post, comment, review, store or goods tag.
 type Status string
 
 // The content statuses.
@@ -16,16 +16,39 @@ const (
 	StatusDeleted Status = "deleted"
 )
 
+// Reason is why content was reported or hidden. Its values are the ReportReason of openapi.yaml.
+type Reason string
+
+// The visibility predicate of each content table.
+var (
+	PostVisibleSQL    = BuildVisibleSQL("posts.status", "posts.author_id")
+	CommentVisibleSQL = BuildVisibleSQL("comments.status", "comments.author_id")
+	StoreVisibleSQL   = BuildVisibleSQL("stores.status", "stores.owner_id")
+	ReviewVisibleSQL  = BuildVisibleSQL("reviews.status", "reviews.author_id")
+	// A viewer who added a goods tag is its author. For other viewers, its creator is.
+	GoodsTagVisibleSQL = BuildVisibleSQL("goods_tags.status", `coalesce(
+		(SELECT user_id FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id),
+		goods_tags.creator_id
+	)`)
+)
+
 // BuildVisibleSQL returns the predicate that every content query applies: deleted content is
-// visible to nobody, and hidden content only to its author and to moderators. The query's
-// arguments must come from Viewer.BindArgs.
+// visible to nobody, hidden content only to its author and to moderators, and no content to a
+// viewer who blocks its author. The query's arguments must come from Viewer.BindArgs.
 //
 // The first comparison is a literal so that the planner can use the partial indexes.
 func BuildVisibleSQL(statusColumn, authorColumn string) string {
 	return fmt.Sprintf(`(
 		%[1]s <> 'deleted'
 		AND (%[1]s = 'active' OR %[2]s = @viewer_id OR @viewer_is_moderator)
-	)`, statusColumn, authorColumn)
+		AND %[3]s
+	)`, statusColumn, authorColumn, BuildNotBlockedSQL(authorColumn))
+}
+
+// BuildNotBlockedSQL returns the predicate that the viewer does not block the user in userColumn.
+// The array is computed once for the query, and leaves the join order unchanged.
+func BuildNotBlockedSQL(userColumn string) string {
+	return userColumn + " <> ALL(ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = @viewer_id))"
 }
 
 // BindArgs adds @viewer_id and the other arguments of BuildVisibleSQL to args and returns args.

@@ -2,75 +2,55 @@ package accounts
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"degul.app/server/internal/apperror"
-	"degul.app/server/internal/media"
-	"degul.app/server/internal/postgres"
-	"degul.app/server/internal/textnorm"
-	"degul.app/server/internal/validation"
+	"degul.app/server/internal/access"
 )
 
-const (
-	minNicknameLength = 2
-	maxNicknameLength = 16
-)
-
-// ErrNicknameTaken means that another user's nickname has the same comparison key.
-var ErrNicknameTaken = apperror.New(apperror.KindConflict, "nickname_taken", "nickname belongs to another user")
-
-// ProfileInput holds the editable fields of a user.
-type ProfileInput struct {
-	Nickname string
-	// AvatarURL is nil to keep the avatar and empty to remove it.
-	AvatarURL *string
+// Profile is a member as one viewer sees them. The counts cover the content that the viewer can see.
+type Profile struct {
+	ID          uuid.UUID
+	Nickname    string
+	AvatarID    *uuid.UUID
+	PostCount   int
+	StoreCount  int
+	ReviewCount int
+	IsBlocked   bool
+	// IsSuspended is nil unless the viewer is a moderator.
+	IsSuspended *bool
+	CreatedAt   time.Time
 }
 
-// UpdateProfile sets the nickname and avatar of userID. It returns ErrNicknameTaken on a conflict.
-func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, input ProfileInput) (User, error) {
-	var validator validation.Validator
-	nickname := validator.CheckLine("nickname", input.Nickname, minNicknameLength, maxNicknameLength)
-	if err := validator.Err(); err != nil {
-		return User{}, err
-	}
-
-	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		_, err := tx.Exec(ctx, `
-			UPDATE users
-			SET nickname = $2, nickname_key = $3
-			WHERE id = $1`,
-			userID, nickname, textnorm.BuildKey(nickname))
-		if err != nil || input.AvatarURL == nil {
-			return err
-		}
-		return s.setAvatar(ctx, tx, userID, *input.AvatarURL)
-	})
-	if postgres.IsConstraintViolation(err, "users_nickname_key_unique") {
-		return User{}, ErrNicknameTaken
+// GetProfile returns the profile of userID. It returns ErrNotFound for an account that is deleted
+// or has no nickname yet.
+func (s *Service) GetProfile(ctx context.Context, viewer access.Viewer, userID uuid.UUID) (Profile, error) {
+	var profile Profile
+	err := s.Pool.QueryRow(ctx, `
+		SELECT
+			id, nickname, avatar_id, created_at,
+			(SELECT count(*) FROM posts WHERE author_id = @user_id AND `+access.PostVisibleSQL+`),
+			(SELECT count(*) FROM stores WHERE owner_id = @user_id AND `+access.StoreVisibleSQL+`),
+			(SELECT count(*) FROM reviews WHERE author_id = @user_id AND `+access.ReviewVisibleSQL+`),
+			EXISTS (SELECT FROM blocks WHERE blocker_id = @viewer_id AND blocked_id = @user_id),
+			CASE WHEN @viewer_is_moderator THEN suspended_at IS NOT NULL END
+		FROM users
+		WHERE id = @user_id AND nickname IS NOT NULL`,
+		viewer.BindArgs(pgx.NamedArgs{"user_id": userID}),
+	).Scan(
+		&profile.ID, &profile.Nickname, &profile.AvatarID, &profile.CreatedAt,
+		&profile.PostCount, &profile.StoreCount, &profile.ReviewCount,
+		&profile.IsBlocked, &profile.IsSuspended,
+	)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Profile{}, ErrNotFound
 	}
 	if err != nil {
-		return User{}, fmt.Errorf("update profile of user %s: %w", userID, err)
+		return Profile{}, fmt.Errorf("select profile of user %s: %w", userID, err)
 	}
-	return s.GetUser(ctx, userID)
-}
-
-func (s *Service) setAvatar(ctx context.Context, tx pgx.Tx, userID uuid.UUID, avatarURL string) error {
-	attachments := media.Attachments{Field: "avatarUrl", OwnerID: userID, ParentID: userID}
-	if avatarURL != "" {
-		attachments.URLs = []string{avatarURL}
-	}
-	imageIDs, err := s.Media.ReplaceAttachments(ctx, tx, attachments)
-	if err != nil {
-		return err
-	}
-
-	_, err = tx.Exec(ctx, `
-		UPDATE users
-		SET avatar_id = ($2::uuid[])[1]
-		WHERE id = $1`,
-		userID, imageIDs)
-	return err
+	return profile, nil
 }

@@ -1,4 +1,4 @@
-// Package accounts manages users and their profiles.
+// Package accounts manages users, their profiles and their blocks.
 package accounts
 
 import (
@@ -28,12 +28,13 @@ const (
 
 // User is an account as its owner sees it. Nickname is nil until the user sets one.
 type User struct {
-	ID        uuid.UUID
-	Provider  Provider
-	Nickname  *string
-	AvatarID  *uuid.UUID
-	Role      Role
-	CreatedAt time.Time
+	ID          uuid.UUID
+	Provider    Provider
+	Nickname    *string
+	AvatarID    *uuid.UUID
+	Role        Role
+	IsSuspended bool
+	CreatedAt   time.Time
 }
 
 // Author is the public part of a user. Nickname is nil if the account was deleted.

@@ -15,7 +15,10 @@ import (
 )
 
 // httpClient keeps no connections, because an unused one would delay the server's shutdown.
-var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
+var httpClient = &http.Client{
+	Transport:     &http.Transport{DisableKeepAlives: true},
+	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+}
 
 // testClient sends requests as one user, or as a visitor if it has no session.
 type testClient struct {
@@ -50,8 +53,33 @@ func (c *testClient) put(t *testing.T, path string, body any) testResponse {
 	return c.send(t, http.MethodPut, path, body)
 }
 
+func (c *testClient) delete(t *testing.T, path string) testResponse {
+	t.Helper()
+	return c.send(t, http.MethodDelete, path, nil)
+}
+
+// deleteResource requires the DELETE request to succeed.
+func (c *testClient) deleteResource(t *testing.T, path string) {
+	t.Helper()
+	requireStatus(t, c.delete(t, path), http.StatusNoContent)
+}
+
+// getPage requests a route that is not part of openapi.yaml.
+func (c *testClient) getPage(t *testing.T, path string) testResponse {
+	t.Helper()
+	return sendRequest(t, c.buildRequest(t, http.MethodGet, path, nil))
+}
+
 // send encodes body as JSON unless it is a []byte. path may be an absolute URL of the server.
 func (c *testClient) send(t *testing.T, method, path string, body any) testResponse {
+	t.Helper()
+	request := c.buildRequest(t, method, path, body)
+	response := sendRequest(t, request)
+	requireContractMatch(t, request, response)
+	return response
+}
+
+func (c *testClient) buildRequest(t *testing.T, method, path string, body any) *http.Request {
 	t.Helper()
 	requestURL := c.baseURL + strings.TrimPrefix(path, c.baseURL)
 	request, err := http.NewRequestWithContext(t.Context(), method, requestURL, bytes.NewReader(encodeBody(t, body)))
@@ -61,16 +89,17 @@ func (c *testClient) send(t *testing.T, method, path string, body any) testRespo
 		request.Header.Set("Authorization", "Bearer "+c.AccessToken)
 	}
 	maps.Copy(request.Header, c.header)
+	return request
+}
 
+func sendRequest(t *testing.T, request *http.Request) testResponse {
+	t.Helper()
 	httpResponse, err := httpClient.Do(request)
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
 	content, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
-
-	response := testResponse{status: httpResponse.StatusCode, header: httpResponse.Header, body: content}
-	requireContractMatch(t, request, response)
-	return response
+	return testResponse{status: httpResponse.StatusCode, header: httpResponse.Header, body: content}
 }
 
 func encodeBody(t *testing.T, body any) []byte {

@@ -17,7 +17,6 @@ import (
 const (
 	readHeaderTimeout = 10 * time.Second
 	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 32 << 10
 )
 
@@ -39,7 +38,8 @@ func Run(ctx context.Context, cfg config.Config, dependencies Dependencies) erro
 	return app.Serve(ctx, listener)
 }
 
-// Serve handles requests on listener until ctx is canceled, then waits for those in progress.
+// Serve handles requests on listener, and runs jobs and the event bus, until ctx is canceled.
+// It then waits up to SHUTDOWN_TIMEOUT for the requests in progress.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           a.Handler,
@@ -57,11 +57,19 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		}
 		return nil
 	})
+	group.Go(func() error { return a.Worker.Run(groupCtx, a.redis.Options()) })
+	group.Go(func() error {
+		a.bus.Run(groupCtx)
+		return nil
+	})
 	group.Go(func() error {
 		<-groupCtx.Done()
-		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), a.shutdownTimeout)
 		defer cancel()
-		return server.Shutdown(shutdownCtx)
+		if err := server.Shutdown(shutdownCtx); !errors.Is(err, context.DeadlineExceeded) {
+			return err
+		}
+		return server.Close()
 	})
 	return group.Wait()
 }

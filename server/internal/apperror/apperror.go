@@ -18,6 +18,7 @@ const (
 	KindConflict
 	KindTooLarge
 	KindUnsupportedMedia
+	KindRateLimited
 	KindUnavailable
 )
 
@@ -42,12 +43,13 @@ type FieldCode string
 
 // The field error codes.
 const (
-	FieldRequired FieldCode = "required"
-	FieldTooShort FieldCode = "too_short"
-	FieldTooLong  FieldCode = "too_long"
-	FieldTooMany  FieldCode = "too_many"
-	FieldInvalid  FieldCode = "invalid"
-	FieldNotFound FieldCode = "not_found"
+	FieldRequired    FieldCode = "required"
+	FieldTooShort    FieldCode = "too_short"
+	FieldTooLong     FieldCode = "too_long"
+	FieldTooMany     FieldCode = "too_many"
+	FieldInvalid     FieldCode = "invalid"
+	FieldNotFound    FieldCode = "not_found"
+	FieldBlockedWord FieldCode = "blocked_word"
 )
 
 func (e *Error) Error() string {
@@ -67,6 +69,11 @@ func NewNotFound(resource string) *Error {
 // NewForbidden reports an operation that the viewer has no permission for.
 func NewForbidden(format string, args ...any) *Error {
 	return New(KindForbidden, "forbidden", format, args...)
+}
+
+// NewLimitReached reports a collection that cannot take another item.
+func NewLimitReached(format string, args ...any) *Error {
+	return New(KindConflict, "limit_reached", format, args...)
 }
 
 // NewInvalidFields reports invalid input. fields must not be empty.

@@ -21,7 +21,7 @@ type accessClaims struct {
 }
 
 // Authenticate returns the viewer that accessToken identifies, or access.ErrUnauthenticated.
-// It reads the session and the user, so a revocation or a role change applies to the next request.
+// It reads the session and the user, so a revocation, suspension or role change applies to the next request.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (access.Viewer, error) {
 	var claims accessClaims
 	_, err := jwt.ParseWithClaims(accessToken, &claims,
@@ -36,12 +36,12 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (access.
 
 	var viewer access.Viewer
 	err = s.Pool.QueryRow(ctx, `
-		SELECT users.id, users.role = 'moderator', users.nickname IS NOT NULL
+		SELECT users.id, users.role = 'moderator', users.nickname IS NOT NULL, users.suspended_at IS NOT NULL
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
-		WHERE sessions.id = $1`,
+		WHERE sessions.id = $1 AND users.deleted_at IS NULL`,
 		claims.SessionID,
-	).Scan(&viewer.UserID, &viewer.IsModerator, &viewer.HasNickname)
+	).Scan(&viewer.UserID, &viewer.IsModerator, &viewer.HasNickname, &viewer.IsSuspended)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return access.Viewer{}, access.ErrUnauthenticated
 	}

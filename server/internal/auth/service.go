@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"degul.app/server/internal/accounts"
-	"degul.app/server/internal/apperror"
 	"degul.app/server/internal/postgres"
 )
 
@@ -33,11 +32,7 @@ type Service struct {
 
 // SignIn verifies credential with provider and starts a session, creating the user on first use.
 func (s *Service) SignIn(ctx context.Context, provider accounts.Provider, credential Credential) (Session, error) {
-	verifier, ok := s.Verifiers[provider]
-	if !ok {
-		return Session{}, apperror.New(apperror.KindUnavailable, "unavailable", "provider %s is not configured", provider)
-	}
-	identity, err := verifier.VerifyCredential(ctx, credential)
+	identity, err := s.verifyIdentity(ctx, provider, credential)
 	if err != nil {
 		return Session{}, err
 	}

@@ -12,6 +12,10 @@ func buildEnvironment(name, value string) map[string]string {
 		"PUBLIC_URL":        "https://degul.example",
 		"DATABASE_URL":      "postgres:///degul",
 		"TOKEN_SIGNING_KEY": "test-signing-key-with-at-least-32-bytes",
+		"REDIS_URL":         "redis://127.0.0.1:6379",
+		"OPERATOR_NAME":     "Degul Inc.",
+		"OPERATOR_ADDRESS":  "1 Example-ro, Seoul",
+		"OPERATOR_EMAIL":    "hello@degul.example",
 	}
 	environment[name] = value
 	return environment
@@ -25,6 +29,15 @@ func TestLoad_NamesInvalidVariable(t *testing.T) {
 		{"TOKEN_SIGNING_KEY", "short"},
 		{"DATABASE_URL", ""},
 		{"PUBLIC_URL", "degul.example"},
+		{"REDIS_URL", ""},
+		{"OPERATOR_NAME", ""},
+		{"OPERATOR_EMAIL", "hello"},
+		{"MODERATOR_EMAIL", "moderators"},
+		{"MAIL_FROM", "Degul"},
+		{"TRUSTED_PROXIES", "10.0.0.1"},
+		{"SEARCH_TIMEOUT", "-1s"},
+		{"WEBSOCKET_PING_INTERVAL", "0s"},
+		{"BLOCKED_WORDS_FILE", "missing.txt"},
 	} {
 		t.Run(testCase.name+"="+testCase.value, func(t *testing.T) {
 			_, err := Load(buildEnvironment(testCase.name, testCase.value))

@@ -2,14 +2,18 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
+	"net/url"
 
 	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/apigen"
 	"degul.app/server/internal/auth"
 )
 
+const naverAppRedirectURL = "degul://auth/naver"
+
 func (a *API) SignIn(ctx context.Context, request apigen.SignInRequestObject) (apigen.SignInResponseObject, error) {
-	session, err := a.Auth.SignIn(ctx, accounts.Provider(request.Provider), auth.Credential{Token: request.Body.Token})
+	session, err := a.Auth.SignIn(ctx, accounts.Provider(request.Provider), convertCredential(request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -29,10 +33,36 @@ func (a *API) RefreshSession(
 func (a *API) RevokeSession(
 	ctx context.Context, request apigen.RevokeSessionRequestObject,
 ) (apigen.RevokeSessionResponseObject, error) {
-	if err := a.Auth.RevokeSession(ctx, request.Body.RefreshToken); err != nil {
+	return apigen.RevokeSession204Response{}, a.Auth.RevokeSession(ctx, request.Body.RefreshToken)
+}
+
+func (a *API) CreateNonce(ctx context.Context, _ apigen.CreateNonceRequestObject) (apigen.CreateNonceResponseObject, error) {
+	nonce, err := a.Auth.CreateNonce(ctx)
+	if err != nil {
 		return nil, err
 	}
-	return apigen.RevokeSession204Response{}, nil
+	return apigen.CreateNonce200JSONResponse{Nonce: nonce}, nil
+}
+
+// redirectNaverCallback passes Naver's authorization response from the browser to the app.
+func redirectNaverCallback(w http.ResponseWriter, r *http.Request) {
+	received, forwarded := r.URL.Query(), url.Values{}
+	for _, name := range []string{"code", "state", "error"} {
+		if received.Has(name) {
+			forwarded.Set(name, received.Get(name))
+		}
+	}
+	w.Header().Set("Cache-Control", "no-store")
+	http.Redirect(w, r, naverAppRedirectURL+"?"+forwarded.Encode(), http.StatusFound)
+}
+
+func convertCredential(body *apigen.Credential) auth.Credential {
+	return auth.Credential{
+		Token:             body.Token,
+		Nonce:             getOrZero(body.Nonce),
+		CodeVerifier:      getOrZero(body.CodeVerifier),
+		AuthorizationCode: getOrZero(body.AuthorizationCode),
+	}
 }
 
 func (a *API) presentSession(session auth.Session) apigen.Session {

@@ -12,6 +12,7 @@ import (
 const UploadTimeout = 2 * time.Minute
 
 const (
+	uploadPath       = "/media"
 	requestTimeout   = 10 * time.Second
 	maxJSONBodyBytes = 256 << 10
 	// maxUploadBodyBytes leaves room for the multipart headers.
@@ -22,7 +23,7 @@ const (
 func limitRequest(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		maxBodyBytes, timeout := int64(maxJSONBodyBytes), requestTimeout
-		if r.URL.Path == "/media" {
+		if r.URL.Path == uploadPath {
 			maxBodyBytes, timeout = maxUploadBodyBytes, UploadTimeout
 		}
 

@@ -43,6 +43,32 @@ func (a *API) CreatePost(
 	return apigen.CreatePost201JSONResponse(a.presentPost(post)), nil
 }
 
+func (a *API) UpdatePost(
+	ctx context.Context, request apigen.UpdatePostRequestObject,
+) (apigen.UpdatePostResponseObject, error) {
+	post, err := a.Posts.UpdatePost(ctx, getViewer(ctx), request.ID, convertPostInput(request.Body))
+	if err != nil {
+		return nil, err
+	}
+	return apigen.UpdatePost200JSONResponse(a.presentPost(post)), nil
+}
+
+func (a *API) DeletePost(
+	ctx context.Context, request apigen.DeletePostRequestObject,
+) (apigen.DeletePostResponseObject, error) {
+	return apigen.DeletePost204Response{}, a.Posts.DeletePost(ctx, getViewer(ctx), request.ID)
+}
+
+func (a *API) RecordView(
+	ctx context.Context, request apigen.RecordViewRequestObject,
+) (apigen.RecordViewResponseObject, error) {
+	viewCount, err := a.Posts.RecordView(ctx, getViewer(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return apigen.RecordView200JSONResponse{ViewCount: viewCount}, nil
+}
+
 func (a *API) SetLike(ctx context.Context, request apigen.SetLikeRequestObject) (apigen.SetLikeResponseObject, error) {
 	likeCount, err := a.Posts.SetLike(ctx, getViewer(ctx), request.ID, request.Body.Liked)
 	if err != nil {
@@ -76,6 +102,7 @@ func (a *API) presentPost(post posts.Post) apigen.Post {
 		ViewCount:    post.ViewCount,
 		Liked:        post.Liked,
 		Status:       apigen.ContentStatus(post.Status),
+		HiddenReason: (*apigen.ReportReason)(post.HiddenReason),
 		CreatedAt:    post.CreatedAt.UnixMilli(),
 		EditedAt:     presentOptionalTime(post.EditedAt),
 	}

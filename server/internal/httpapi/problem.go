@@ -25,6 +25,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindConflict:         http.StatusConflict,
 	apperror.KindTooLarge:         http.StatusRequestEntityTooLarge,
 	apperror.KindUnsupportedMedia: http.StatusUnsupportedMediaType,
+	apperror.KindRateLimited:      http.StatusTooManyRequests,
 	apperror.KindUnavailable:      http.StatusServiceUnavailable,
 }
 

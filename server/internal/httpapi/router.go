@@ -1,44 +1,19 @@
-// Package httpapi maps the operations of openapi.yaml to the domain services.
 package httpapi
 
 import (
 	"fmt"
-	"log/slog"
 	"net/http"
 	"slices"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/cors"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"degul.app/server"
-	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/apigen"
 	"degul.app/server/internal/apperror"
-	"degul.app/server/internal/auth"
-	"degul.app/server/internal/config"
-	"degul.app/server/internal/media"
-	"degul.app/server/internal/posts"
-	"degul.app/server/internal/stores"
+	"degul.app/server/internal/pages"
 )
-
-// Services holds the domain services that the handlers call.
-type Services struct {
-	Accounts *accounts.Service
-	Auth     *auth.Service
-	Media    *media.Service
-	Posts    *posts.Service
-	Stores   *stores.Service
-}
-
-// API implements apigen.StrictServerInterface.
-type API struct {
-	Services
-	Config config.Config
-	Pool   *pgxpool.Pool
-	Logger *slog.Logger
-}
 
 // NewRouter returns the handler of every route.
 func NewRouter(api *API) (http.Handler, error) {
@@ -54,7 +29,10 @@ func NewRouter(api *API) (http.Handler, error) {
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 		newCORSMiddleware(api.Config.CORSAllowedOrigins),
 		limitRequest,
+		newClientAddressMiddleware(api.Config.TrustedProxies),
+		api.newRateLimitMiddleware(api.listAddressLimits),
 		api.authenticate,
+		api.newRateLimitMiddleware(api.listMemberLimits),
 	)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		api.writeProblem(w, r, apperror.NewNotFound("route"))
@@ -63,6 +41,11 @@ func NewRouter(api *API) (http.Handler, error) {
 		api.writeProblem(w, r, apperror.New(apperror.KindMethodNotAllowed, "method_not_allowed",
 			"method %s is not allowed on this route", r.Method))
 	})
+
+	router.Get("/ws", api.newWebSocketHandler())
+	router.Get("/auth/naver/callback", redirectNaverCallback)
+	site := &pages.Site{Config: api.Config, Media: api.Media, Posts: api.Posts, Stores: api.Stores, Logger: api.Logger}
+	site.RegisterRoutes(router)
 
 	strictHandler := apigen.NewStrictHandlerWithOptions(api, nil, apigen.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  api.writeMalformedRequest,

@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/apperror"
+	"degul.app/server/internal/transaction"
 )
 
 // Attachments lists every image of one post, store or user.
@@ -19,10 +20,12 @@ type Attachments struct {
 	URLs     []string
 }
 
-// ReplaceAttachments attaches the images to their parent, marks the parent's other images as
-// deleted, and returns the image IDs in order. It returns a field error unless every URL is a
+// ReplaceAttachments attaches the images to their parent, deletes the parent's other
+// images, and returns the image IDs in order. It returns a field error unless every URL is a
 // distinct upload of the owner that no other parent uses.
-func (s *Service) ReplaceAttachments(ctx context.Context, tx pgx.Tx, attachments Attachments) ([]uuid.UUID, error) {
+func (s *Service) ReplaceAttachments(
+	ctx context.Context, tx *transaction.Tx, attachments Attachments,
+) ([]uuid.UUID, error) {
 	imageIDs := make([]uuid.UUID, len(attachments.URLs))
 	for index, imageURL := range attachments.URLs {
 		imageID, err := parseImageID(imageURL)
@@ -50,11 +53,8 @@ func (s *Service) ReplaceAttachments(ctx context.Context, tx pgx.Tx, attachments
 			attachments.Field, attached.RowsAffected(), len(imageIDs))
 	}
 
-	_, err = tx.Exec(ctx, `
-		UPDATE images
-		SET deleted_at = $3
-		WHERE parent_id = $2 AND id <> ALL($1) AND deleted_at IS NULL`,
-		imageIDs, attachments.ParentID, s.Now())
+	err = s.markDeleted(ctx, tx, "parent_id = @parent_id AND id <> ALL(@image_ids)",
+		pgx.NamedArgs{"parent_id": attachments.ParentID, "image_ids": imageIDs})
 	if err != nil {
 		return nil, fmt.Errorf("detach images from %s: %w", attachments.ParentID, err)
 	}

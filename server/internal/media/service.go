@@ -17,6 +17,7 @@ import (
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
 	"degul.app/server/internal/postgres"
+	"degul.app/server/internal/transaction"
 )
 
 // ErrNotFound means that an image does not exist or is not visible to the viewer.
@@ -31,10 +32,11 @@ type Image struct {
 
 // Service implements the operations on images.
 type Service struct {
-	Pool      *pgxpool.Pool
-	Bucket    *blob.Bucket
-	PublicURL string
-	Now       func() time.Time
+	Pool         *pgxpool.Pool
+	Transactions *transaction.Runner
+	Bucket       *blob.Bucket
+	PublicURL    string
+	Now          func() time.Time
 }
 
 // UploadImage stores the JPEG or PNG in source as an unattached image that the viewer owns.
@@ -73,7 +75,8 @@ var selectVisibleImageSQL = `
 	LEFT JOIN stores ON stores.id = images.parent_id
 	WHERE images.id = @image_id
 		AND images.deleted_at IS NULL
-		AND ` + access.BuildVisibleSQL("coalesce(posts.status, stores.status, 'active')", "images.owner_id")
+		AND (posts.id IS NULL OR ` + access.PostVisibleSQL + `)
+		AND (stores.id IS NULL OR ` + access.StoreVisibleSQL + `)`
 
 // OpenImage returns a reader that the caller must close. An image is as visible as the post or
 // store that shows it; otherwise the error is ErrNotFound.

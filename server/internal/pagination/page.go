@@ -4,6 +4,7 @@ import (
 	"cmp"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 )
 
 const defaultLimit = 20
@@ -37,6 +38,15 @@ func ParseRequest(encodedCursor string, limit int) (Request, error) {
 // RowLimit is the LIMIT of the page's query. The extra row shows whether a next page exists.
 func (r Request) RowLimit() int {
 	return r.Limit + 1
+}
+
+// BindArgs adds @cursor_time, @cursor_value, @cursor_id and @row_limit to args and returns args.
+func (r Request) BindArgs(args pgx.NamedArgs) pgx.NamedArgs {
+	args["cursor_time"] = r.Cursor.Time()
+	args["cursor_value"] = r.Cursor.SortValue
+	args["cursor_id"] = r.Cursor.ID
+	args["row_limit"] = r.RowLimit()
+	return args
 }
 
 // NewPage builds a page from the rows of a query that was limited to request.RowLimit().

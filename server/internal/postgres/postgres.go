@@ -21,9 +21,16 @@ type Querier interface {
 
 // OpenPool connects to databaseURL and verifies the connection.
 func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// JIT compilation takes longer than the queries that it would be applied to.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
+
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()

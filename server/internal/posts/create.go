@@ -2,14 +2,16 @@ package posts
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
+	"degul.app/server/internal/events"
 	"degul.app/server/internal/media"
-	"degul.app/server/internal/postgres"
+	"degul.app/server/internal/notifications"
+	"degul.app/server/internal/textnorm"
+	"degul.app/server/internal/transaction"
 )
 
 // CreatePost publishes a post by the viewer. If the viewer has used idempotencyKey before, it
@@ -20,52 +22,77 @@ func (s *Service) CreatePost(
 	if err := viewer.CheckCanWrite(); err != nil {
 		return Post{}, err
 	}
-	input, err := normalizeInput(input)
+	input, err := s.normalizeInput(input)
 	if err != nil {
 		return Post{}, err
 	}
 
-	newID := postgres.NewID()
-	var postID uuid.UUID
-	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		if err := checkTaggedStore(ctx, tx, viewer, input); err != nil {
-			return err
-		}
-
-		// The no-op update makes RETURNING yield the existing row on a conflict.
-		err := tx.QueryRow(ctx, `
-			INSERT INTO posts (id, author_id, idempotency_key, store_id, kind, text, image_ids, created_at)
-			VALUES ($1, $2, $3, $4, $5, $6, '{}', $7)
-			ON CONFLICT (author_id, idempotency_key) DO UPDATE SET edited_at = posts.edited_at
-			RETURNING id`,
-			newID, viewer.UserID, idempotencyKey, input.StoreID, input.Kind, input.Text, s.Now(),
-		).Scan(&postID)
-		if isReplay := postID != newID; err != nil || isReplay {
-			return err
-		}
-
-		if _, err := tx.Exec(ctx, `INSERT INTO post_counters (post_id) VALUES ($1)`, postID); err != nil {
-			return err
-		}
-		return s.setImages(ctx, tx, viewer.UserID, postID, input.ImageURLs)
-	})
+	postID, err := s.Transactions.CreateOnce(ctx, viewer, "post", idempotencyKey,
+		func(tx *transaction.Tx, postID uuid.UUID) error {
+			if err := checkTaggedStore(ctx, tx, viewer, input); err != nil {
+				return err
+			}
+			if err := s.writePost(ctx, tx, viewer, postID, input, insertPostSQL); err != nil {
+				return err
+			}
+			publishStoreUpdate(tx, input.StoreID)
+			return s.notifyOfStorePost(ctx, tx, viewer, postID, input)
+		})
 	if err != nil {
-		return Post{}, fmt.Errorf("create post: %w", err)
+		return Post{}, err
 	}
 	return s.GetPost(ctx, viewer, postID)
 }
 
-func (s *Service) setImages(ctx context.Context, tx pgx.Tx, authorID, postID uuid.UUID, imageURLs []string) error {
+const insertPostSQL = `
+	WITH post AS (
+		INSERT INTO posts (id, author_id, store_id, kind, text, text_key, image_ids, created_at)
+		VALUES (@post_id, @viewer_id, @store_id, @kind, @text, @text_key, @image_ids, @now)
+		RETURNING id
+	)
+	INSERT INTO post_counters (post_id)
+	SELECT id FROM post`
+
+// writePost attaches the images of a normalized input, and runs statement with the resulting values.
+func (s *Service) writePost(
+	ctx context.Context, tx *transaction.Tx, viewer access.Viewer, postID uuid.UUID, input Input, statement string,
+) error {
 	imageIDs, err := s.Media.ReplaceAttachments(ctx, tx,
-		media.Attachments{Field: "images", OwnerID: authorID, ParentID: postID, URLs: imageURLs})
+		media.Attachments{Field: "images", OwnerID: viewer.UserID, ParentID: postID, URLs: input.ImageURLs})
 	if err != nil {
 		return err
 	}
 
-	_, err = tx.Exec(ctx, `
-		UPDATE posts
-		SET image_ids = $3
-		WHERE id = $1 AND author_id = $2`,
-		postID, authorID, imageIDs)
+	_, err = tx.Exec(ctx, statement, viewer.BindArgs(pgx.NamedArgs{
+		"post_id":   postID,
+		"store_id":  input.StoreID,
+		"kind":      input.Kind,
+		"text":      input.Text,
+		"text_key":  textnorm.BuildKey(input.Text),
+		"image_ids": imageIDs,
+		"now":       s.Now(),
+	}))
 	return err
+}
+
+func (s *Service) notifyOfStorePost(
+	ctx context.Context, tx *transaction.Tx, viewer access.Viewer, postID uuid.UUID, input Input,
+) error {
+	if input.Kind != KindStore {
+		return nil
+	}
+	return notifications.EnqueueActivity(ctx, tx, notifications.Activity{
+		ID:         postID,
+		Type:       notifications.TypeStorePost,
+		ActorID:    &viewer.UserID,
+		Subject:    notifications.Subject{PostID: &postID, StoreID: input.StoreID},
+		OccurredAt: s.Now(),
+	})
+}
+
+// publishStoreUpdate does nothing if storeID is nil.
+func publishStoreUpdate(tx *transaction.Tx, storeID *uuid.UUID) {
+	if storeID != nil {
+		tx.PublishEvent(events.NewStoreUpdate(*storeID))
+	}
 }

@@ -6,11 +6,11 @@ import (
 	"errors"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
 	"degul.app/server/internal/stores"
+	"degul.app/server/internal/transaction"
 	"degul.app/server/internal/validation"
 )
 
@@ -27,8 +27,8 @@ type Input struct {
 	ImageURLs []string
 }
 
-func normalizeInput(input Input) (Input, error) {
-	var validator validation.Validator
+func (s *Service) normalizeInput(input Input) (Input, error) {
+	validator := validation.Validator{BlockedWords: s.BlockedWords}
 	input.Kind = cmp.Or(input.Kind, KindFeed)
 	input.Text = validator.CheckText("text", input.Text, 1, maxTextLength)
 	validator.CheckCount("images", len(input.ImageURLs), 0, maxImageCount)
@@ -39,19 +39,19 @@ func normalizeInput(input Input) (Input, error) {
 }
 
 // checkTaggedStore verifies that the viewer can see the tagged store, and owns it for a store post.
-func checkTaggedStore(ctx context.Context, tx pgx.Tx, viewer access.Viewer, input Input) error {
+func checkTaggedStore(ctx context.Context, tx *transaction.Tx, viewer access.Viewer, input Input) error {
 	if input.StoreID == nil {
 		return nil
 	}
 
-	ownerID, err := stores.GetOwnerID(ctx, tx, viewer, *input.StoreID)
+	store, err := stores.GetMetadata(ctx, tx, viewer, *input.StoreID)
 	if errors.Is(err, stores.ErrNotFound) {
 		return apperror.NewInvalidField("storeId", apperror.FieldNotFound, "store %s not found", *input.StoreID)
 	}
 	if err != nil {
 		return err
 	}
-	if input.Kind == KindStore && ownerID != viewer.UserID {
+	if input.Kind == KindStore && store.OwnerID != viewer.UserID {
 		return apperror.NewForbidden("only the owner of store %s can write its store posts", *input.StoreID)
 	}
 	return nil

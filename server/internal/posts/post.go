@@ -1,4 +1,4 @@
-// Package posts manages posts and their likes.
+// Package posts manages posts, their likes and their views.
 package posts
 
 import (
@@ -12,6 +12,8 @@ import (
 	"degul.app/server/internal/apperror"
 	"degul.app/server/internal/media"
 	"degul.app/server/internal/stores"
+	"degul.app/server/internal/transaction"
+	"degul.app/server/internal/validation"
 )
 
 // ErrNotFound means that a post does not exist or is not visible to the viewer.
@@ -28,11 +30,10 @@ const (
 
 // Post is a post as one viewer sees it.
 type Post struct {
-	ID      uuid.UUID
-	Author  accounts.Author
-	StoreID *uuid.UUID
-	// Store is nil if StoreID is nil or the store is not visible to the viewer.
-	Store        *stores.Reference
+	ID           uuid.UUID
+	Author       accounts.Author
+	StoreID      *uuid.UUID
+	Store        stores.Reference
 	Kind         Kind
 	Text         string
 	ImageIDs     []uuid.UUID
@@ -41,13 +42,24 @@ type Post struct {
 	ViewCount    int
 	Liked        bool
 	Status       access.Status
+	HiddenReason *access.Reason
 	CreatedAt    time.Time
 	EditedAt     *time.Time
 }
 
+// Metadata is the part of a post that permission checks need.
+type Metadata struct {
+	AuthorID uuid.UUID
+	StoreID  *uuid.UUID
+	Kind     Kind
+	Status   access.Status
+}
+
 // Service implements the operations on posts.
 type Service struct {
-	Pool  *pgxpool.Pool
-	Media *media.Service
-	Now   func() time.Time
+	Pool         *pgxpool.Pool
+	Transactions *transaction.Runner
+	Media        *media.Service
+	BlockedWords validation.BlockedWords
+	Now          func() time.Time
 }

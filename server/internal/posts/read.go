@@ -14,8 +14,7 @@ import (
 	"degul.app/server/internal/stores"
 )
 
-// VisibleSQL is the visibility predicate for the posts table.
-var VisibleSQL = access.BuildVisibleSQL("posts.status", "posts.author_id")
+const newestFirstSQL = "posts.created_at DESC, posts.id DESC"
 
 // Filter restricts a list of posts. A nil field matches every post.
 type Filter struct {
@@ -26,7 +25,7 @@ type Filter struct {
 
 // GetPost returns the post with postID, or ErrNotFound if it is not visible to the viewer.
 func (s *Service) GetPost(ctx context.Context, viewer access.Viewer, postID uuid.UUID) (Post, error) {
-	matches, err := s.selectPosts(ctx, "posts.id = @post_id", 1, viewer.BindArgs(pgx.NamedArgs{"post_id": postID}))
+	matches, err := s.selectNewest(ctx, "posts.id = @post_id", 1, viewer.BindArgs(pgx.NamedArgs{"post_id": postID}))
 	if err != nil {
 		return Post{}, err
 	}
@@ -52,58 +51,68 @@ func (s *Service) ListPosts(
 		condition += " AND posts.kind = @kind"
 	}
 
-	rows, err := s.selectPosts(ctx, condition, page.RowLimit(), viewer.BindArgs(pgx.NamedArgs{
-		"cursor_time": page.Cursor.Time(),
-		"cursor_id":   page.Cursor.ID,
-		"store_id":    filter.StoreID,
-		"author_id":   filter.AuthorID,
-		"kind":        filter.Kind,
-	}))
-	if err != nil {
-		return pagination.Page[Post]{}, err
-	}
-	return pagination.NewPage(rows, page, func(post Post) pagination.Cursor {
-		return pagination.NewTimeCursor(post.CreatedAt, post.ID)
-	}), nil
+	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
+		"store_id":  filter.StoreID,
+		"author_id": filter.AuthorID,
+		"kind":      filter.Kind,
+	})))
+	return pagination.NewPage(rows, page, BuildCursor), err
 }
 
-// CheckVisible returns ErrNotFound unless postID is visible to the viewer.
-func CheckVisible(ctx context.Context, querier postgres.Querier, viewer access.Viewer, postID uuid.UUID) error {
+// BuildCursor returns the position of post in a list that is ordered by creation time.
+func BuildCursor(post Post) pagination.Cursor {
+	return pagination.NewTimeCursor(post.CreatedAt, post.ID)
+}
+
+// GetMetadata returns the metadata of postID, or ErrNotFound if it is not visible to the viewer.
+func GetMetadata(
+	ctx context.Context, querier postgres.Querier, viewer access.Viewer, postID uuid.UUID,
+) (Metadata, error) {
+	var post Metadata
 	err := querier.QueryRow(ctx, `
-		SELECT
+		SELECT author_id, store_id, kind, status
 		FROM posts
-		WHERE posts.id = @post_id AND `+VisibleSQL,
+		WHERE id = @post_id AND `+access.PostVisibleSQL,
 		viewer.BindArgs(pgx.NamedArgs{"post_id": postID}),
-	).Scan()
+	).Scan(&post.AuthorID, &post.StoreID, &post.Kind, &post.Status)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return ErrNotFound
+		return Metadata{}, ErrNotFound
 	}
-	return err
+	return post, err
 }
 
-// selectPosts returns the newest rowLimit visible posts that satisfy condition.
+// selectNewest returns the newest rowLimit visible posts that satisfy condition.
 // The limit is a literal inside the subquery, so that the cached plan joins only that many rows.
-func (s *Service) selectPosts(ctx context.Context, condition string, rowLimit int, args pgx.NamedArgs) ([]Post, error) {
-	rows, err := s.Pool.Query(ctx, fmt.Sprintf(`
+func (s *Service) selectNewest(ctx context.Context, condition string, rowLimit int, args pgx.NamedArgs) ([]Post, error) {
+	subquery := fmt.Sprintf(`
+		SELECT *
+		FROM posts
+		WHERE %s AND %s
+		ORDER BY %s
+		LIMIT %d`,
+		condition, access.PostVisibleSQL, newestFirstSQL, rowLimit)
+	return SelectPosts(ctx, s.Pool, subquery, newestFirstSQL, args)
+}
+
+// SelectPosts completes the rows of subquery, which must select visible rows of the posts table.
+// orderBy may refer to posts and post_counters.
+func SelectPosts(
+	ctx context.Context, querier postgres.Querier, subquery, orderBy string, args pgx.NamedArgs,
+) ([]Post, error) {
+	rows, err := querier.Query(ctx, `
 		SELECT
 			posts.id, posts.store_id, posts.kind, posts.text, posts.image_ids,
-			posts.status, posts.created_at, posts.edited_at,
+			posts.status, posts.hidden_reason, posts.created_at, posts.edited_at,
 			users.id, users.nickname, users.avatar_id,
-			stores.id, stores.owner_id, coalesce(stores.name, ''), stores.image_ids[1],
+			`+stores.ReferenceColumnsSQL+`,
 			post_counters.like_count, post_counters.comment_count, post_counters.view_count,
 			coalesce((SELECT true FROM likes WHERE post_id = posts.id AND user_id = @viewer_id), false)
-		FROM (
-			SELECT *
-			FROM posts
-			WHERE %s AND %s
-			ORDER BY created_at DESC, id DESC
-			LIMIT %d
-		) AS posts
+		FROM (`+subquery+`) AS posts
 		JOIN users ON users.id = posts.author_id
 		JOIN post_counters ON post_counters.post_id = posts.id
-		LEFT JOIN stores ON stores.id = posts.store_id AND %s
-		ORDER BY posts.created_at DESC, posts.id DESC`,
-		condition, VisibleSQL, rowLimit, stores.VisibleSQL), args)
+		LEFT JOIN stores ON stores.id = posts.store_id AND `+access.StoreVisibleSQL+`
+		ORDER BY `+orderBy,
+		args)
 	if err != nil {
 		return nil, fmt.Errorf("select posts: %w", err)
 	}
@@ -112,17 +121,13 @@ func (s *Service) selectPosts(ctx context.Context, condition string, rowLimit in
 
 func scanPost(row pgx.CollectableRow) (Post, error) {
 	var post Post
-	var store stores.Reference
 	err := row.Scan(
 		&post.ID, &post.StoreID, &post.Kind, &post.Text, &post.ImageIDs,
-		&post.Status, &post.CreatedAt, &post.EditedAt,
+		&post.Status, &post.HiddenReason, &post.CreatedAt, &post.EditedAt,
 		&post.Author.ID, &post.Author.Nickname, &post.Author.AvatarID,
-		&store.ID, &store.OwnerID, &store.Name, &store.CoverImageID,
+		&post.Store.ID, &post.Store.OwnerID, &post.Store.Name, &post.Store.CoverImageID,
 		&post.LikeCount, &post.CommentCount, &post.ViewCount,
 		&post.Liked,
 	)
-	if store.ID != uuid.Nil {
-		post.Store = &store
-	}
 	return post, err
 }

@@ -20,20 +20,21 @@ const (
 
 // Input holds the fields that an owner writes.
 type Input struct {
-	Name        string
-	Categories  []string
-	Lat         float64
-	Lng         float64
-	Address     string
-	Description string
-	Tags        []string
-	ImageURLs   []string
-	Phone       string
-	Website     string
+	Name         string
+	Categories   []string
+	Lat          float64
+	Lng          float64
+	Address      string
+	Description  string
+	Tags         []string
+	ImageURLs    []string
+	Phone        string
+	Website      string
+	OpeningHours []DailyHours
 }
 
-func normalizeInput(input Input) (Input, error) {
-	var validator validation.Validator
+func (s *Service) normalizeInput(input Input) (Input, error) {
+	validator := validation.Validator{BlockedWords: s.BlockedWords}
 
 	input.Name = validator.CheckLine("name", input.Name, minNameLength, maxNameLength)
 	input.Address = validator.CheckLine("address", input.Address, 1, maxAddressLength)
@@ -41,6 +42,7 @@ func normalizeInput(input Input) (Input, error) {
 	input.Phone = checkPhone(&validator, input.Phone)
 	input.Website = checkWebsite(&validator, input.Website)
 	input.Tags = checkTags(&validator, input.Tags)
+	input.OpeningHours = checkOpeningHours(&validator, input.OpeningHours)
 	input.Categories = removeDuplicates(input.Categories)
 	validator.CheckCount("categories", len(input.Categories), 1, maxCategoryCount)
 	validator.CheckCount("images", len(input.ImageURLs), 0, maxImageCount)

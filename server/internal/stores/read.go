@@ -9,21 +9,21 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
+	"degul.app/server/internal/pagination"
 	"degul.app/server/internal/postgres"
 )
 
-// VisibleSQL is the visibility predicate for the stores table.
-var VisibleSQL = access.BuildVisibleSQL("stores.status", "stores.owner_id")
-
-// summaryColumnsSQL lists the columns in the order of Summary.listScanTargets.
+// summaryColumnsSQL lists the columns in the order of Summary.listScanTargets. It needs @now.
 const summaryColumnsSQL = `
 	stores.id, stores.name, stores.categories, stores.image_ids[1], stores.lat, stores.lng,
-	stores.address, stores.review_count, stores.rating_sum, stores.status, stores.created_at`
+	stores.address, stores.tags, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
+	` + openStateColumnsSQL
 
 func (s *Summary) listScanTargets() []any {
 	return []any{
 		&s.ID, &s.Name, &s.Categories, &s.CoverImageID, &s.Lat, &s.Lng,
-		&s.Address, &s.ReviewCount, &s.RatingSum, &s.Status, &s.CreatedAt,
+		&s.Address, &s.Tags, &s.ReviewCount, &s.RatingSum, &s.Status, &s.CreatedAt,
+		&s.OpenState.IsOpen, &s.OpenState.NextChangeLocalTime, &s.OpenState.NextChangeAt,
 	}
 }
 
@@ -33,16 +33,20 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 	err := s.Pool.QueryRow(ctx, `
 		SELECT `+summaryColumnsSQL+`,
 			users.id, users.nickname, users.avatar_id,
-			stores.description, stores.tags, stores.image_ids, stores.phone, stores.website,
-			stores.geohash, stores.post_count, stores.store_post_count, stores.updated_at
+			stores.description, stores.image_ids, stores.phone, stores.website,
+			stores.geohash, stores.post_count, stores.store_post_count, stores.rating_counts,
+			stores.opening_hours, stores.time_zone, stores.hidden_reason, stores.updated_at,
+			EXISTS (SELECT FROM saved_stores WHERE user_id = @viewer_id AND store_id = @store_id)
 		FROM stores
 		JOIN users ON users.id = stores.owner_id
-		WHERE stores.id = @store_id AND `+VisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}),
+		WHERE stores.id = @store_id AND `+access.StoreVisibleSQL,
+		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID, "now": s.Now()}),
 	).Scan(append(store.listScanTargets(),
 		&store.Owner.ID, &store.Owner.Nickname, &store.Owner.AvatarID,
-		&store.Description, &store.Tags, &store.ImageIDs, &store.Phone, &store.Website,
-		&store.Geohash, &store.PostCount, &store.StorePostCount, &store.UpdatedAt,
+		&store.Description, &store.ImageIDs, &store.Phone, &store.Website,
+		&store.Geohash, &store.PostCount, &store.StorePostCount, &store.RatingCounts,
+		&store.OpeningHours, &store.TimeZone, &store.HiddenReason, &store.UpdatedAt,
+		&store.IsSaved,
 	)...)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Store{}, ErrNotFound
@@ -53,29 +57,51 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 	return store, nil
 }
 
-// GetOwnerID returns the owner of storeID, or ErrNotFound if it is not visible to the viewer.
-func GetOwnerID(
-	ctx context.Context, querier postgres.Querier, viewer access.Viewer, storeID uuid.UUID,
-) (uuid.UUID, error) {
-	var ownerID uuid.UUID
-	err := querier.QueryRow(ctx, `
-		SELECT owner_id
-		FROM stores
-		WHERE stores.id = @store_id AND `+VisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}),
-	).Scan(&ownerID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return uuid.Nil, ErrNotFound
-	}
-	return ownerID, err
+// ListStoresByOwner returns the stores of ownerID that are visible to the viewer, newest first.
+func (s *Service) ListStoresByOwner(
+	ctx context.Context, viewer access.Viewer, ownerID uuid.UUID, page pagination.Request,
+) (pagination.Page[Summary], error) {
+	rows, err := s.SelectSummaries(ctx, s.Pool, `
+			AND owner_id = @owner_id
+			AND (created_at, id) < (@cursor_time, @cursor_id)
+		ORDER BY created_at DESC, id DESC
+		LIMIT @row_limit`,
+		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"owner_id": ownerID})))
+	return pagination.NewPage(rows, page, BuildCursor), err
 }
 
-// selectSummaries returns the visible stores that clauses select. clauses continues the WHERE clause.
-func (s *Service) selectSummaries(ctx context.Context, clauses string, args pgx.NamedArgs) ([]Summary, error) {
-	rows, err := s.Pool.Query(ctx, `
+// BuildCursor returns the position of store in a list that is ordered by creation time.
+func BuildCursor(store Summary) pagination.Cursor {
+	return pagination.NewTimeCursor(store.CreatedAt, store.ID)
+}
+
+// GetMetadata returns the metadata of storeID, or ErrNotFound if it is not visible to the viewer.
+func GetMetadata(
+	ctx context.Context, querier postgres.Querier, viewer access.Viewer, storeID uuid.UUID,
+) (Metadata, error) {
+	var store Metadata
+	err := querier.QueryRow(ctx, `
+		SELECT owner_id, status
+		FROM stores
+		WHERE id = @store_id AND `+access.StoreVisibleSQL,
+		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}),
+	).Scan(&store.OwnerID, &store.Status)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Metadata{}, ErrNotFound
+	}
+	return store, err
+}
+
+// SelectSummaries returns the visible stores that clauses select. clauses continues the WHERE
+// clause, and may use @now.
+func (s *Service) SelectSummaries(
+	ctx context.Context, querier postgres.Querier, clauses string, args pgx.NamedArgs,
+) ([]Summary, error) {
+	args["now"] = s.Now()
+	rows, err := querier.Query(ctx, `
 		SELECT `+summaryColumnsSQL+`
 		FROM stores
-		WHERE `+VisibleSQL+clauses,
+		WHERE `+access.StoreVisibleSQL+clauses,
 		args)
 	if err != nil {
 		return nil, fmt.Errorf("select stores: %w", err)

@@ -5,6 +5,7 @@ import (
 	"strings"
 	"unicode"
 
+	"github.com/rivo/uniseg"
 	"golang.org/x/text/cases"
 	"golang.org/x/text/unicode/norm"
 )
@@ -34,6 +35,28 @@ func BuildKey(text string) string {
 		}
 	}
 	return norm.NFC.String(strings.Map(dropInvisible, cases.Fold().String(key.String())))
+}
+
+// BuildWordKeys returns the non-empty comparison keys of the whitespace-separated words of text.
+func BuildWordKeys(text string) []string {
+	var keys []string
+	for word := range strings.FieldsSeq(text) {
+		if key := BuildKey(word); key != "" {
+			keys = append(keys, key)
+		}
+	}
+	return keys
+}
+
+// CountVisibleCharacters returns the number of grapheme clusters that are neither whitespace nor invisible.
+func CountVisibleCharacters(text string) int {
+	visibleCount := 0
+	for graphemes := uniseg.NewGraphemes(text); graphemes.Next(); {
+		if strings.Map(dropInvisible, graphemes.Str()) != "" {
+			visibleCount++
+		}
+	}
+	return visibleCount
 }
 
 // isWhitespace includes U+FEFF because JavaScript's String.prototype.trim does.

@@ -16,9 +16,10 @@ import (
 const maxBytesPerCharacter = 40
 
 // Validator collects field errors, so that one response reports all of them.
-// The zero value is ready to use.
+// The zero value is ready to use and blocks no words.
 type Validator struct {
-	fieldErrors []apperror.FieldError
+	BlockedWords BlockedWords
+	fieldErrors  []apperror.FieldError
 }
 
 // Err returns the collected errors as one *apperror.Error, or nil if there are none.
@@ -34,22 +35,25 @@ func (v *Validator) Err() error {
 func (v *Validator) CheckText(field, value string, minLength, maxLength int) string {
 	text := textnorm.NormalizeText(value)
 	length := uniseg.GraphemeClusterCount(text)
+	visibleLength := textnorm.CountVisibleCharacters(text)
 	maxBytes := maxLength * maxBytesPerCharacter
 
 	switch {
 	case strings.ContainsFunc(text, isForbiddenControl):
 		v.Reject(field, "must not contain control characters")
-	case minLength > 0 && textnorm.BuildKey(text) == "":
+	case minLength > 0 && visibleLength == 0:
 		v.addError(field, apperror.FieldRequired, 0, "must not be blank")
-	case length < minLength:
+	case visibleLength < minLength:
 		v.addError(field, apperror.FieldTooShort, minLength,
-			"must have at least %d characters, received %d", minLength, length)
+			"must have at least %d visible characters, received %d", minLength, visibleLength)
 	case length > maxLength:
 		v.addError(field, apperror.FieldTooLong, maxLength,
 			"must have at most %d characters, received %d", maxLength, length)
 	case len(text) > maxBytes:
 		v.addError(field, apperror.FieldTooLong, maxLength,
 			"must have at most %d bytes, received %d", maxBytes, len(text))
+	case v.BlockedWords.MatchText(text):
+		v.addError(field, apperror.FieldBlockedWord, 0, "must not contain a blocked word")
 	}
 	return text
 }

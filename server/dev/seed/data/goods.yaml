@@ -1,0 +1,30 @@
+# Each member in `by` adds the tag at `age`. With `soldOut`, the first of them then reports that.
+- { store: Orbit Capsules, label: tiny bear, age: 2h, by: [bori_bear, mochi_seo, haneul.pulls, panda_min, dino_jun, captain_dal] }
+- { store: Orbit Capsules, label: dino, age: 26h, by: [dino_jun, haneul.pulls, grumpy_coin, 뽑기요정] }
+- { store: Orbit Capsules, label: panda pin, age: 74h, by: [panda_min, mochi_seo, bori_bear] }
+- { store: Orbit Capsules, label: whale, age: 5h, by: [haneul.pulls, dino_jun], soldOut: true }
+- { store: Orbit Capsules, label: snowman, age: 500h, by: [mochi_seo] }
+- { store: Capsule Corner, label: tiny bear, age: 28h, by: [뽑기요정, dino_jun] }
+- { store: Capsule Corner, label: dino, age: 11h, by: [dino_jun, bori_bear] }
+- { store: Capsule Corner, label: sushi, age: 11h, by: [dino_jun] }
+- { store: Prize Parade, label: tiny bear, age: 50h, by: [grumpy_coin], soldOut: true }
+- { store: Prize Parade, label: sauropod, age: 5h, by: [bori_bear, dino_jun] }
+- { store: Acorn Attic, label: forest friends, age: 45h, by: [panda_min, mochi_seo, haneul.pulls] }
+- { store: Acorn Attic, label: cat keychain, age: 1h, by: [haneul.pulls, yuna_spins] }
+- { store: Moonlit Cards, label: dragon card, age: 9h, by: [grumpy_coin, bori_bear] }
+- { store: Moonlit Cards, label: card sleeves, age: 63h, by: [haneul.pulls] }
+- { store: Whale Pod Toys, label: whale, age: 7h, by: [yuna_spins, dino_jun, captain_dal] }
+- { store: Whale Pod Toys, label: octopus, age: 7h, by: [yuna_spins, mochi_seo] }
+- { store: Tiny Shelf, label: mini desserts, age: 15h, by: [mochi_seo, yuna_spins] }
+- { store: Peach Pocket, label: 고양이 키링, age: 36h, by: [뽑기요정, panda_min] }
+- { store: Peach Pocket, label: 딸기 키링, age: 2h, by: [뽑기요정] }
+- { store: Lucky Twist, label: tiny bear, age: 120h, by: [panda_min] }
+- { store: Lucky Twist, label: panda pin, age: 22h, by: [panda_min, grumpy_coin] }
+- { store: Mini Motor Club, label: locomotive, age: 56h, by: [dino_jun] }
+- { store: Sunny Spin, label: tiny bear, age: 400h, by: [mochi_seo] }
+- { store: Sunny Spin, label: hedgehog, age: 60h, by: [mochi_seo, bori_bear] }
+- { store: Dino Drawer, label: dino, age: 98h, by: [dino_jun, 뽑기요정] }
+- { store: Dino Drawer, label: sauropod, age: 30h, by: [dino_jun], soldOut: true }
+- { store: Penguin Pulls, label: dolphin, age: 104h, by: [뽑기요정, bori_bear] }
+- { store: Last Ticket, label: penguin, age: 13h, by: [뽑기요정], soldOut: true }
+- { store: Foil and Fox, label: fox keychain, age: 20h, by: [yuna_spins] }

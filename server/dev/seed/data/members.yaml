@@ -1,0 +1,11 @@
+# `token` is the test login, and `avatar` is a file in images/avatars.
+- { nickname: yuna_spins, provider: regionalA, token: collector, avatar: rabbit }
+- { nickname: captain_dal, provider: regionalA, token: owner, avatar: fox }
+- { nickname: degul_mod, provider: regionalA, token: moderator, avatar: tiger }
+- { nickname: bori_bear, provider: platform, token: bori, avatar: bear }
+- { nickname: haneul.pulls, provider: regionalB, token: haneul, avatar: cat }
+- { nickname: dino_jun, provider: regionalA, token: jun, avatar: frog }
+- { nickname: mochi_seo, provider: platform, token: seo, avatar: hamster }
+- { nickname: panda_min, provider: regionalB, token: min, avatar: panda }
+- { nickname: 뽑기요정, provider: regionalA, token: fairy, avatar: dog }
+- { nickname: grumpy_coin, provider: platform, token: coin, avatar: koala }

@@ -1,0 +1,29 @@
+# yuna_spins has not reviewed Orbit Capsules, and Minty Marble has no reviews.
+- { store: Orbit Capsules, age: 26h, author: mochi_seo, rating: 5, text: 'Machines are always full, and the swap box is a lovely idea.' }
+- { store: Orbit Capsules, age: 75h, author: bori_bear, rating: 5, text: New series arrive here a week before anywhere else. }
+- { store: Orbit Capsules, age: 140h, author: dino_jun, rating: 4, text: Great range. Crowded on Friday afternoons. }
+- { store: Orbit Capsules, age: 260h, author: 뽑기요정, rating: 5, text: 기계가 깨끗하고 카드 결제가 돼서 편해요. }
+- { store: Orbit Capsules, age: 410h, author: haneul.pulls, rating: 5, text: The owner freed a stuck capsule in seconds. }
+- { store: Orbit Capsules, age: 620h, author: panda_min, rating: 4, text: Bring a bag. You will need it. }
+- { store: Orbit Capsules, age: 900h, author: grumpy_coin, rating: 3, text: 'Good machines, narrow aisles.' }
+- { store: Acorn Attic, age: 60h, author: yuna_spins, rating: 5, text: Like visiting a tree house. I did hit the beam. }
+- { store: Acorn Attic, age: 318h, author: haneul.pulls, rating: 5, text: The best keychain wall in Hongdae. }
+- { store: Acorn Attic, age: 500h, author: mochi_seo, rating: 4, text: 'Small, but everything is well chosen.' }
+- { store: Capsule Corner, age: 108h, author: bori_bear, rating: 4, text: Bright and tidy even at three in the morning. }
+- { store: Capsule Corner, age: 210h, author: 뽑기요정, rating: 4, text: 산책하다 들르기 좋아요. 동전 교환기도 있어요. }
+- { store: Moonlit Cards, age: 8h, author: grumpy_coin, rating: 5, text: Fair prices on singles. I do not say that often. }
+- { store: Moonlit Cards, age: 155h, author: dino_jun, rating: 4, text: Trade night is friendly to beginners. }
+- { store: Prize Parade, age: 26h, author: dino_jun, rating: 5, text: The ticket board is always up to date. }
+- { store: Prize Parade, age: 193h, author: grumpy_coin, rating: 2, text: I now own ten towels. }
+- { store: Whale Pod Toys, age: 6h, author: yuna_spins, rating: 5, text: 'Every sea series in one room, and people happy to swap.' }
+- { store: Whale Pod Toys, age: 185h, author: panda_min, rating: 4, text: Worth the walk from the station. }
+- { store: Tiny Shelf, age: 38h, author: bori_bear, rating: 5, text: They measured my figure and found a case that fits. }
+- { store: Tiny Shelf, age: 255h, author: yuna_spins, rating: 4, text: Beautiful miniatures. Check the opening days first. }
+- { store: Peach Pocket, age: 90h, author: mochi_seo, rating: 5, text: 수요일마다 가게 되는 곳. 포장도 예뻐요. }
+- { store: Lucky Twist, age: 200h, author: haneul.pulls, rating: 4, text: Handy for a quick spin before the train. }
+- { store: Lucky Twist, age: 299h, author: grumpy_coin, rating: 3, text: Too many koalas. }
+- { store: Mini Motor Club, age: 55h, author: dino_jun, rating: 4, text: 'Hard to find, but the train selection is huge.' }
+- { store: Sunny Spin, age: 115h, author: yuna_spins, rating: 4, text: Lots of food miniatures. Quietest before noon. }
+- { store: Dino Drawer, age: 148h, author: 뽑기요정, rating: 5, text: 사장님이 공룡 이름을 전부 알려 주세요. }
+- { store: Penguin Pulls, age: 162h, author: bori_bear, rating: 5, text: My first stop whenever I am in Busan. }
+- { store: Last Ticket, age: 12h, author: 뽑기요정, rating: 4, text: 늦게까지 열어서 좋아요. }

@@ -1,0 +1,49 @@
+package goods
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"degul.app/server/internal/access"
+	"degul.app/server/internal/postgres"
+)
+
+// ListTags returns the tags of storeID that are visible to the viewer, highest count first.
+func (s *Service) ListTags(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) ([]Tag, error) {
+	return selectTags(ctx, s.Pool, "goods_tags.store_id = @store_id", viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}))
+}
+
+// getTag returns the tag with tagID, or ErrNotFound if it or its store is not visible to the viewer.
+func getTag(ctx context.Context, querier postgres.Querier, viewer access.Viewer, tagID uuid.UUID) (Tag, error) {
+	matches, err := selectTags(ctx, querier, "goods_tags.id = @tag_id", viewer.BindArgs(pgx.NamedArgs{"tag_id": tagID}))
+	if err != nil {
+		return Tag{}, err
+	}
+	if len(matches) == 0 {
+		return Tag{}, ErrNotFound
+	}
+	return matches[0], nil
+}
+
+func selectTags(ctx context.Context, querier postgres.Querier, condition string, args pgx.NamedArgs) ([]Tag, error) {
+	rows, err := querier.Query(ctx, `
+		SELECT
+			goods_tags.id, goods_tags.store_id, goods_tags.label, goods_tags.addition_count,
+			goods_tags.availability, goods_tags.reported_at, goods_tags.status, goods_tags.hidden_reason,
+			EXISTS (
+				SELECT FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id
+			) AS is_added_by_viewer,
+			(SELECT id FROM watches WHERE user_id = @viewer_id AND label_key = goods_tags.label_key) AS watch_id
+		FROM goods_tags
+		JOIN stores ON stores.id = goods_tags.store_id AND `+access.StoreVisibleSQL+`
+		WHERE `+condition+` AND `+access.GoodsTagVisibleSQL+`
+		ORDER BY goods_tags.addition_count DESC, goods_tags.id`,
+		args)
+	if err != nil {
+		return nil, fmt.Errorf("select goods tags: %w", err)
+	}
+	return pgx.CollectRows(rows, pgx.RowToStructByName[Tag])
+}

@@ -1,0 +1,57 @@
+package search
+
+import (
+	"fmt"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"degul.app/server/internal/access"
+	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
+	"degul.app/server/internal/textnorm"
+)
+
+var lexemeEscaper = strings.NewReplacer(`\`, `\\`, `'`, `''`)
+
+// query is a parsed search text.
+type query struct {
+	// terms are comparison keys, each of which a match must contain.
+	terms []string
+	// patterns holds the LIKE pattern of each term.
+	patterns []string
+}
+
+func parseQuery(text string) query {
+	terms := textnorm.BuildWordKeys(text)
+	return query{terms: terms, patterns: postgres.BuildSubstringPatterns(terms...)}
+}
+
+// buildArgs returns the arguments of every search statement.
+func (q query) buildArgs(viewer access.Viewer, page pagination.Request) pgx.NamedArgs {
+	return page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
+		"patterns":   q.patterns,
+		"gram_query": q.buildGramQuery(),
+		"prefix":     strings.Join(q.terms, ""),
+	}))
+}
+
+// buildGramQuery returns the tsquery for the texts that have every bigram of every term, or the
+// unigram of a one-character term. It ignores their order, so a statement also applies the patterns.
+func (q query) buildGramQuery() string {
+	var lexemes []string
+	for _, term := range q.terms {
+		characters := []rune(term)
+		gramLength := min(len(characters), 2)
+		for start := 0; start+gramLength <= len(characters); start++ {
+			gram := string(characters[start : start+gramLength])
+			lexemes = append(lexemes, "'"+lexemeEscaper.Replace(gram)+"'")
+		}
+	}
+	return strings.Join(lexemes, " & ")
+}
+
+// buildPrefixSQL returns the condition of a limited search. Its first half matches the prefix index.
+func buildPrefixSQL(keyColumn string) string {
+	return fmt.Sprintf("starts_with(left(%[1]s, 20), left(@prefix, 20)) AND starts_with(%[1]s, @prefix)", keyColumn)
+}

@@ -1,0 +1,81 @@
+package search
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"degul.app/server/internal/access"
+	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/stores"
+	"degul.app/server/internal/textnorm"
+)
+
+// indexedStoresSQL lists name matches first. The cursor's store tells which of the two parts the
+// page continues, and the first page, whose cursor is no store, starts with the name matches.
+const indexedStoresSQL = `
+		AND id IN (
+			SELECT store_id
+			FROM store_search
+			WHERE grams @@ @gram_query::text::tsquery AND search_text LIKE ALL(@patterns)
+		)
+		AND (name_key LIKE ALL(@patterns), created_at, id) < (
+			coalesce((SELECT name_key LIKE ALL(@patterns) FROM stores WHERE id = @cursor_id), true),
+			@cursor_time,
+			@cursor_id
+		)
+	ORDER BY name_key LIKE ALL(@patterns) DESC, created_at DESC, id DESC
+	LIMIT @row_limit`
+
+const newestStoresSQL = `
+		AND (created_at, id) < (@cursor_time, @cursor_id)
+	ORDER BY created_at DESC, id DESC
+	LIMIT @row_limit`
+
+// SearchStores returns the visible stores that have every term of queryText in their name, address,
+// tags or goods tags: name matches first, then newest first.
+func (s *Service) SearchStores(
+	ctx context.Context, viewer access.Viewer, queryText string, page pagination.Request,
+) (Result[stores.Summary], error) {
+	query := parseQuery(queryText)
+	args := query.buildArgs(viewer, page)
+
+	var matches []stores.Summary
+	selectStores := func(tx pgx.Tx, clauses string) (err error) {
+		matches, err = s.Stores.SelectSummaries(ctx, tx, clauses, args)
+		return err
+	}
+	searchIndex := func(tx pgx.Tx) error {
+		if len(query.terms) == 0 {
+			return selectStores(tx, newestStoresSQL)
+		}
+		return selectStores(tx, indexedStoresSQL)
+	}
+	searchPrefix := func(tx pgx.Tx) error {
+		return selectStores(tx, " AND "+buildPrefixSQL("name_key")+newestStoresSQL)
+	}
+
+	isLimited, err := s.runWithFallback(ctx, searchIndex, searchPrefix)
+	if err != nil {
+		return Result[stores.Summary]{}, err
+	}
+
+	for index := range matches {
+		matches[index].MatchedTag = query.findMatchingTag(matches[index].Tags)
+	}
+	err = s.Stores.SetMatchedGoods(ctx, viewer, matches, query.patterns)
+	return Result[stores.Summary]{Page: pagination.NewPage(matches, page, stores.BuildCursor), IsLimited: isLimited}, err
+}
+
+// findMatchingTag returns the first of tags that contains a term, or an empty string.
+func (q query) findMatchingTag(tags []string) string {
+	for _, tag := range tags {
+		tagKey := textnorm.BuildKey(tag)
+		if slices.ContainsFunc(q.terms, func(term string) bool { return strings.Contains(tagKey, term) }) {
+			return tag
+		}
+	}
+	return ""
+}

@@ -1,0 +1,2 @@
+DROP TABLE reviews;
+DROP FUNCTION update_store_rating;

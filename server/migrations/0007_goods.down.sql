@@ -1,0 +1,3 @@
+DROP TRIGGER update_label_counts ON stores;
+DROP TABLE watches, stock_reports, goods_tag_additions, goods_tags, goods_labels;
+DROP FUNCTION update_label_counts_of_store, update_label_count_of_tag, get_active_delta, update_addition_count;

@@ -1,0 +1,2 @@
+DROP TABLE moderation_log, reports, report_groups;
+DROP VIEW moderation_targets;
