@@ -1,14 +1,18 @@
 import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
+import { RealtimeProvider } from './api/realtime/RealtimeProvider';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/CrashScreen';
 import { ServicesContext } from './services/context';
 import type { Services } from './services/types';
+import { SessionProvider } from './startup/SessionProvider';
 import { useStartup } from './startup/useStartup';
 
 interface AppProps {
@@ -27,11 +31,21 @@ export function App({ services, initialState }: AppProps): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>
-            <QueryClientProvider client={queryClient}>
-              <RootNavigator initialState={initialState} />
-            </QueryClientProvider>
-          </ServicesContext>
+          <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={(error) => services.crashReporter.reportError(error)}
+            onReset={() => queryClient.clear()}
+          >
+            <ServicesContext value={services}>
+              <QueryClientProvider client={queryClient}>
+                <SessionProvider>
+                  <RealtimeProvider>
+                    <RootNavigator initialState={initialState} />
+                  </RealtimeProvider>
+                </SessionProvider>
+              </QueryClientProvider>
+            </ServicesContext>
+          </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

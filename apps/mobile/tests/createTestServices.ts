@@ -1,5 +1,6 @@
 import { apiUrl } from './fakeApi';
 import { FakeMapView } from './FakeMapView';
+import { createFakeSocket } from './fakeSocket';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -59,9 +60,14 @@ export function createTestServices(isOnline) {
     network: createNetwork(isOnline),
     signInProviders: {
       platformBrand: 'apple',
+      endSession: jest.fn(async () => undefined),
       requestCredential: jest.fn(async () => ({ token: 'provider-token' })),
     },
     crashReporter: { reportError: jest.fn() },
     shareLink: jest.fn(async () => undefined),
+    openUrl: jest.fn(async () => undefined),
+    copyText: jest.fn(async () => undefined),
+    openWebSocket: jest.fn(createFakeSocket),
+    hideSplashScreen: jest.fn(),
   };
 }

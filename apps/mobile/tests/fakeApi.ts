@@ -53,8 +53,9 @@ export function createPendingResponse() {
   return Object.assign(promise, { resolve });
 }
 
+/** Lists the requests to `route`, or all requests. */
 export function listRequests(route) {
-  return requests.filter((request) => request.route === route);
+  return requests.filter((request) => route === undefined || request.route === route);
 }
 
 export function resetApi() {

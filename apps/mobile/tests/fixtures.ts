@@ -54,8 +54,69 @@ export function buildStore(overrides) {
     storePostCount: 0,
     reviewCount: 0,
     ratingSum: 0,
+    ratingCounts: [0, 0, 0, 0, 0],
+    goodsTags: [],
+    openingHours: [],
+    timeZone: 'Asia/Seoul',
+    saved: false,
     createdAt: Date.now(),
     updatedAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export const moderatorUser = { ...currentUser, role: 'moderator' };
+
+/** The overrides that make content belong to the signed-in user. */
+export const ownContent = { authorId: currentUser.id, author: currentUser };
+export const ownStore = { ownerId: currentUser.id, owner: currentUser };
+
+export function buildComment(overrides) {
+  return {
+    id: 'comment-1',
+    postId: 'post-1',
+    authorId: otherAuthor.id,
+    author: otherAuthor,
+    text: 'Which machine?',
+    status: 'active',
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildReview(overrides) {
+  return {
+    ...buildComment(),
+    id: 'review-1',
+    storeId: 'store-1',
+    rating: 4,
+    text: 'Every machine was full.',
+    ...overrides,
+  };
+}
+
+export function buildGoodsTag(overrides) {
+  const lastReport = { availability: 'in_stock', reportedAt: Date.now() - 2.5 * 60 * 60 * 1000 };
+  return {
+    id: 'tag-1',
+    storeId: 'store-1',
+    label: 'tiny bear',
+    count: 2,
+    addedByMe: false,
+    status: 'active',
+    lastReport,
+    ...overrides,
+  };
+}
+
+export function buildProfile(overrides) {
+  return {
+    ...otherAuthor,
+    postCount: 0,
+    storeCount: 0,
+    reviewCount: 0,
+    isBlocked: false,
+    createdAt: Date.now(),
     ...overrides,
   };
 }

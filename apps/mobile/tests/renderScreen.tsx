@@ -1,7 +1,9 @@
 import { act, render, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
+import { getSession } from '../src/auth/session';
 import { createTestServices } from './createTestServices';
+import { mockRoute } from './fakeApi';
 import { buildSession } from './fixtures';
 import { terminateApp } from './resetApp';
 
@@ -26,6 +28,7 @@ export async function renderScreen(
 ) {
   const services = createTestServices(isOnline);
   if (viewer) {
+    mockRoute('GET /me', () => getSession().user);
     await services.secureStorage.setItem(
       'session',
       JSON.stringify({ version: 1, state: { session: buildSession(viewer) } }),

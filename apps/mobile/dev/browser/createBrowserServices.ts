@@ -53,6 +53,10 @@ export async function createBrowserServices(): Promise<Services> {
     network,
     signInProviders,
     crashReporter: { reportError: console.error },
+    openUrl: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')),
+    copyText: (text) => navigator.clipboard.writeText(text),
+    openWebSocket: (url) => new WebSocket(url),
+    hideSplashScreen: () => undefined,
     async shareLink(_title, url) {
       await navigator.clipboard.writeText(url);
       showToast('Link copied. A phone opens its share sheet here');

@@ -23,12 +23,13 @@ export function addOutlines(map: LeafletMap): GeoJSON {
     if (map.getZoom() < minLabelZoom) {
       return;
     }
-    for (const polygon of polygons.getLayers() as Polygon<{ name: string }>[]) {
+    for (const polygon of polygons.getLayers() as Polygon<{ name: string | null }>[]) {
       const center = polygon.getBounds().getCenter();
-      if (map.getBounds().contains(center)) {
+      const name = polygon.feature?.properties.name;
+      if (name && map.getBounds().contains(center)) {
         const icon = divIcon({
           className: 'map-label',
-          html: polygon.feature?.properties.name,
+          html: name,
           iconSize: [120, 14],
         });
         marker(center, { icon, interactive: false, keyboard: false, pane: 'shadowPane' }).addTo(

@@ -26,6 +26,7 @@ function chooseToken(): Promise<string> {
 
 export const signInProviders: SignInProviders = {
   platformBrand: 'apple',
+  endSession: () => Promise.resolve(),
   async requestCredential() {
     const token = await chooseToken();
     return token ? { token } : null;

@@ -13,9 +13,19 @@ export function isTransientError(error: unknown): boolean {
   return isAxiosError(error) && (!error.response || error.response.status >= 500);
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return getProblem(error)?.code === 'not_found';
+}
+
 export function getFieldErrorMessage({ field, code, limit }: FieldError): string {
   if (code === 'not_found' && field === 'storeId') {
     return t('errors.storeRemoved');
+  }
+  if (code === 'invalid' && (field === 'phone' || field === 'website')) {
+    return t(`storeForm.invalid.${field}`);
+  }
+  if (field === 'parentId') {
+    return t('errors.parentRemoved');
   }
   return t([`fieldErrors.${code}`, 'fieldErrors.invalid'], { limit });
 }

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { restartPostRequests, updateCachedPost } from './postCache';
 
 /** The intended state of each post whose request is in progress. The cache holds confirmed state only. */
-export const usePendingLikes = create<Record<string, boolean | undefined>>(() => ({}));
+const usePendingLikes = create<Record<string, boolean | undefined>>(() => ({}));
 
 export function getPendingLike(postId: string): boolean | undefined {
   return usePendingLikes.getState()[postId];
@@ -38,7 +38,7 @@ export async function submitLike(postId: string, liked: boolean): Promise<void> 
 
 async function sendUntilCurrent(postId: string, liked: boolean): Promise<void> {
   const { data } = await setLike({ path: { id: postId }, body: { liked } });
-  updateCachedPost(postId, data);
+  updateCachedPost(postId, (post) => ({ ...post, ...data }));
   // The intent must outlast the cache's batched notification, or the old state would flash.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 

@@ -42,7 +42,26 @@ export function updateCachedPages<Item>(
 export function updateCachedQueries<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     if (query.state.data !== undefined) {
-      query.setState({ data: update(query.state.data as Data) });
+      // setQueryData clears the invalidated flag, so a zero update time stands in for it.
+      const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
+      queryClient.setQueryData(query.queryKey, update(query.state.data as Data), { updatedAt });
     }
   }
+}
+
+export function removeCachedItems<Item>(
+  queryKey: QueryKey,
+  shouldRemove: (item: Item) => boolean,
+): void {
+  updateCachedPages<Item>(queryKey, (items) => items.filter((item) => !shouldRemove(item)));
+}
+
+export function findCachedItem<Item extends Identified>(
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => flattenPages(data?.pages ?? []))
+    .find((item) => item.id === id);
 }

@@ -10,12 +10,13 @@ export const postKeys = {
   lists: ['posts', 'list'],
   list: ({ storeId, authorId, kind }: PostFilter) =>
     ['posts', 'list', storeId ?? null, authorId ?? null, kind ?? null] as const,
+  listsOfStore: (storeId: string) => ['posts', 'list', storeId] as const,
   detail: (postId: string) => ['posts', 'detail', postId] as const,
 };
 
-/** Applies `changes` to the post wherever it is cached. */
-export function updateCachedPost(postId: string, changes: Partial<Post>): void {
-  const updatePost = (post: Post): Post => (post.id === postId ? { ...post, ...changes } : post);
+/** Applies `update` to the post wherever it is cached. */
+export function updateCachedPost(postId: string, update: (post: Post) => Post): void {
+  const updatePost = (post: Post): Post => (post.id === postId ? update(post) : post);
 
   updateCachedQueries(postKeys.detail(postId), updatePost);
   updateCachedPages<Post>(postKeys.lists, (posts) => posts.map(updatePost));

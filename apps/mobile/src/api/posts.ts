@@ -1,27 +1,119 @@
-import { createPost, listPosts, type Post, type PostInput } from '@degul/api-client';
+import {
+  createPost,
+  deletePost,
+  getPost,
+  listPosts,
+  type Post,
+  type PostInput,
+  recordView,
+  updatePost,
+} from '@degul/api-client';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '../lib/queryState';
-import { updateCachedPages } from './pages';
-import { type PostFilter, postKeys } from './postCache';
-import { queryClient } from './queryClient';
-import { storeKeys } from './stores';
+import { normalizeText } from '../lib/text';
+import { commentKeys } from './comments';
+import { isNotFoundError } from './errors';
+import { getPendingLike } from './likes';
+import { findCachedItem, removeCachedItems, updateCachedPages } from './pages';
+import { type PostFilter, postKeys, restartPostRequests, updateCachedPost } from './postCache';
+import { profileKeys } from './profiles';
+import { invalidateQueries, persistedQueryOptions } from './queryClient';
+import { refetchForMessage, useChannel } from './realtime/useChannel';
+import { storeKeys } from './storeCache';
 import { usePagedQuery } from './usePagedQuery';
 
 export function usePostsQuery(filter: PostFilter, enabled = true): PagedQuery<Post> {
   return usePagedQuery({
+    ...persistedQueryOptions,
     queryKey: postKeys.list(filter),
     fetchPage: (cursor, signal) => listPosts({ query: { ...filter, cursor }, signal }),
     enabled,
   });
 }
 
+/** Starts from the copy in a cached list, if there is one. */
+export function usePostQuery(postId: string): UseQueryResult<Post> {
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: postKeys.detail(postId),
+    queryFn: ({ signal }) => fetchPost(postId, signal),
+    initialData: () => findCachedItem<Post>(postKeys.lists, postId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+async function fetchPost(postId: string, signal: AbortSignal): Promise<Post> {
+  try {
+    const { data: post } = await getPost({ path: { id: postId }, signal });
+    updateCachedPost(postId, () => post);
+    return post;
+  } catch (error) {
+    if (isNotFoundError(error)) {
+      removeCachedItems<Post>(postKeys.lists, (post) => post.id === postId);
+    }
+    throw error;
+  }
+}
+
+export function usePostChannel(postId: string): void {
+  useChannel(`post:${postId}`, (message) => {
+    const { likeCount } = message;
+    if (likeCount === undefined) {
+      refetchForMessage(message, [postKeys.detail(postId), commentKeys.list(postId)]);
+    } else if (getPendingLike(postId) === undefined) {
+      // During the viewer's own request, the count may or may not include their like.
+      updateCachedPost(postId, (post) => ({ ...post, likeCount }));
+    }
+  });
+}
+
+/** A view that fails to be recorded is not worth a message. */
+export async function countView(postId: string): Promise<void> {
+  const { data } = await recordView({ path: { id: postId }, throwOnError: false });
+  if (data) {
+    updateCachedPost(postId, (post) => ({ ...post, ...data }));
+    restartPostRequests();
+  }
+}
+
+function matchesInput(post: Post, { text, storeId, images = [] }: PostInput): boolean {
+  return (
+    post.text === normalizeText(text) &&
+    post.storeId === storeId &&
+    post.images.join() === images.join()
+  );
+}
+
 export async function publishPost(body: PostInput, idempotencyKey: string): Promise<Post> {
-  const { data: post } = await createPost({ body, headers: { 'Idempotency-Key': idempotencyKey } });
+  const { data: createdPost } = await createPost({
+    body,
+    headers: { 'Idempotency-Key': idempotencyKey },
+  });
+  // After a lost response, a retry returns the first attempt, and the draft may have changed since.
+  const post = matchesInput(createdPost, body) ? createdPost : await editPost(createdPost.id, body);
 
   updateCachedPages<Post>(postKeys.list({}), (posts, pageIndex) =>
     pageIndex === 0 ? [post, ...posts] : posts,
   );
-  void queryClient.invalidateQueries({ queryKey: postKeys.lists });
-  void queryClient.invalidateQueries({ queryKey: storeKeys.details });
+  invalidatePostLists();
   return post;
+}
+
+export async function editPost(postId: string, body: PostInput): Promise<Post> {
+  const { data: post } = await updatePost({ path: { id: postId }, body });
+  updateCachedPost(postId, () => post);
+  invalidatePostLists();
+  return post;
+}
+
+export async function removePost(postId: string): Promise<void> {
+  await deletePost({ path: { id: postId } });
+  removeCachedItems<Post>(postKeys.lists, (post) => post.id === postId);
+  invalidateQueries(postKeys.detail(postId));
+  invalidatePostLists();
+}
+
+function invalidatePostLists(): void {
+  invalidateQueries(postKeys.lists, storeKeys.details, profileKeys.all);
 }

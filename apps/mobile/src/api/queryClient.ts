@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { isTransientError } from './errors';
 
@@ -12,3 +12,32 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** The options of a query that stays readable offline for a week, also after a restart. */
+export const persistedQueryOptions = {
+  meta: { isPersisted: true },
+  gcTime: 7 * 24 * 60 * 60 * 1000,
+};
+
+/** Marks queries as outdated and refetches those on screen, replacing any request in progress. */
+export function invalidateQueries(...queryKeys: QueryKey[]): void {
+  for (const queryKey of queryKeys) {
+    // Without the cancellation, a first request that predates the change would be kept.
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
+  }
+}
+
+export function invalidateAllQueries(): void {
+  invalidateQueries([]);
+}
+
+/** Discards all data and refetches what is on screen. `resetQueries` would keep restored and initial data. */
+export function discardAllQueries(): void {
+  void queryClient.cancelQueries();
+  for (const query of queryClient.getQueryCache().getAll()) {
+    query.setState({ data: undefined, error: null, status: 'pending' });
+  }
+  invalidateAllQueries();
+}

@@ -1,68 +1,80 @@
 import {
-  type Category,
+  createStore,
+  deleteStore,
   getStore,
-  listStoresInArea,
-  search,
+  listUserStores,
   type Store,
-  type StoreArea,
+  type StoreInput,
   type StoreSummary,
+  updateStore,
 } from '@degul/api-client';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Bounds, clampBounds, getGeohashCover } from '../lib/geo';
 import type { PagedQuery } from '../lib/queryState';
+import { removeCachedItems } from './pages';
+import { postKeys } from './postCache';
+import { invalidateAllQueries, persistedQueryOptions, queryClient } from './queryClient';
+import { refetchForMessage, useChannel } from './realtime/useChannel';
+import { reviewKeys } from './reviews';
+import { storeKeys } from './storeCache';
 import { usePagedQuery } from './usePagedQuery';
 
-export interface AreaFilter {
-  categories: Category[];
+export async function fetchStore(storeId: string, signal?: AbortSignal): Promise<Store> {
+  return (await getStore({ path: { id: storeId }, signal })).data;
 }
-
-export const storeKeys = {
-  all: ['stores'],
-  details: ['stores', 'detail'],
-  detail: (storeId: string) => ['stores', 'detail', storeId] as const,
-  areas: ['stores', 'area'],
-  lists: ['stores', 'list'],
-};
 
 export function useStoreQuery(storeId: string): UseQueryResult<Store> {
   return useQuery({
+    ...persistedQueryOptions,
     queryKey: storeKeys.detail(storeId),
-    queryFn: async ({ signal }) => (await getStore({ path: { id: storeId }, signal })).data,
+    queryFn: ({ signal }) => fetchStore(storeId, signal),
   });
 }
 
-/** Each area and filter has its own key, so a slow response cannot replace a newer one. */
-export function useStoreAreaQuery(
-  bounds: Bounds | undefined,
-  filter: AreaFilter,
-): UseQueryResult<StoreArea> {
-  return useQuery({
-    queryKey: [...storeKeys.areas, bounds, filter],
-    queryFn: bounds
-      ? ({ signal }) => fetchStoreArea(clampBounds(bounds), filter, signal)
-      : skipToken,
-    placeholderData: keepPreviousData,
-  });
+export function useStoreChannel(storeId: string): void {
+  useChannel(`store:${storeId}`, (message) =>
+    refetchForMessage(message, [
+      storeKeys.detail(storeId),
+      reviewKeys.ofStore(storeId),
+      postKeys.listsOfStore(storeId),
+    ]),
+  );
 }
 
-async function fetchStoreArea(
-  bounds: Bounds,
-  filter: AreaFilter,
-  signal: AbortSignal,
-): Promise<StoreArea> {
-  const query = {
-    ...filter,
-    bbox: [bounds.west, bounds.south, bounds.east, bounds.north].join(','),
-    geohashPrefix: getGeohashCover(bounds),
-    categories: filter.categories.length > 0 ? filter.categories : undefined,
-  };
-  return (await listStoresInArea({ query, signal })).data;
-}
-
-export function useStoreSearchQuery(term: string): PagedQuery<StoreSummary> {
+export function useUserStoresQuery(userId: string, enabled = true): PagedQuery<StoreSummary> {
   return usePagedQuery({
-    queryKey: [...storeKeys.lists, 'search', term],
-    fetchPage: (cursor, signal) => search({ query: { scope: 'stores', q: term, cursor }, signal }),
+    queryKey: [...storeKeys.lists, 'user', userId],
+    fetchPage: (cursor, signal) =>
+      listUserStores({ path: { id: userId }, query: { cursor }, signal }),
+    enabled,
   });
+}
+
+/** After a lost response, a retry returns the first attempt. `isRetry` then applies the current form to it. */
+export async function registerStore(
+  body: StoreInput,
+  idempotencyKey: string,
+  isRetry: boolean,
+): Promise<Store> {
+  const { data: store } = await createStore({
+    body,
+    headers: { 'Idempotency-Key': idempotencyKey },
+  });
+  return isRetry ? editStore(store.id, body) : cacheWrittenStore(store);
+}
+
+export async function editStore(storeId: string, body: StoreInput): Promise<Store> {
+  return cacheWrittenStore((await updateStore({ path: { id: storeId }, body })).data);
+}
+
+export async function removeStore(storeId: string): Promise<void> {
+  await deleteStore({ path: { id: storeId } });
+  removeCachedItems<StoreSummary>(storeKeys.lists, (store) => store.id === storeId);
+  invalidateAllQueries();
+}
+
+function cacheWrittenStore(store: Store): Store {
+  queryClient.setQueryData(storeKeys.detail(store.id), store);
+  invalidateAllQueries();
+  return store;
 }

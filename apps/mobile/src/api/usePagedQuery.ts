@@ -3,25 +3,26 @@ import { useMemo } from 'react';
 
 import type { PagedQuery } from '../lib/queryState';
 import { flattenPages, type Identified, keepFirstPages, type Page } from './pages';
-import { queryClient } from './queryClient';
+import { type persistedQueryOptions, queryClient } from './queryClient';
 
-interface PagedQueryOptions<ResponsePage> {
+interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryOptions> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: ResponsePage }>;
   enabled?: boolean;
+  staleTime?: number;
 }
 
 /** Loads a cursor-paginated list and flattens its pages. */
 export function usePagedQuery<ResponsePage extends Page<Identified>>({
   queryKey,
   fetchPage,
-  enabled,
+  ...queryOptions
 }: PagedQueryOptions<ResponsePage>): PagedQuery<ResponsePage['items'][number]> & {
   pages?: ResponsePage[];
 } {
   const query = useInfiniteQuery({
+    ...queryOptions,
     queryKey,
-    enabled,
     initialPageParam: '',
     queryFn: async ({ pageParam, signal }) =>
       (await fetchPage(pageParam || undefined, signal)).data,

@@ -25,6 +25,15 @@ export function updateSessionUser(user: User): void {
   }
 }
 
+/** Calls `listener` whenever a session ends. Returns the unsubscribe function. */
+export function subscribeToSignOut(listener: () => void): () => void {
+  return useSession.subscribe((current, previous) => {
+    if (previous.session && !current.session) {
+      listener();
+    }
+  });
+}
+
 export function isMember(user: User | undefined): user is Member {
   return user?.nickname !== undefined;
 }

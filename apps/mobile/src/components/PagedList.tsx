@@ -1,6 +1,7 @@
 import { spacing } from '@degul/theme';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,14 +13,15 @@ import { PagedListFooter } from './PagedListFooter';
 import { QueryFallback } from './QueryFallback';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'getItemType'> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-  skeleton: ReactNode;
+  skeleton?: ReactNode;
   emptyState: ReactNode;
   header?: ReactElement;
   /** The height of what floats over the end of the list. */
   bottomClearance?: number;
+  minContentHeight?: number;
   /** Reloads what the header shows. */
   onRefresh?: () => void;
 }
@@ -32,6 +34,8 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   bottomClearance = 0,
+  minContentHeight,
+  ref,
   onRefresh,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
@@ -39,6 +43,9 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
@@ -53,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
@@ -69,7 +77,10 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={() => void handleRefresh()}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + bottomClearance }}
+      contentContainerStyle={{
+        minHeight: minContentHeight,
+        paddingBottom: insets.bottom + bottomClearance,
+      }}
       {...listProps}
     />
   );

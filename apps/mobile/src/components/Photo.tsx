@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { AppImage } from './AppImage';
 import { Icon, type IconName } from './Icon';
 
 interface PhotoProps {
@@ -25,9 +25,7 @@ export function Photo({
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon name={fallbackIcon} size={iconSize} color="borderStrong" />
-      {uri !== undefined && (
-        <Image source={{ uri }} recyclingKey={uri} style={StyleSheet.absoluteFill} />
-      )}
+      {uri !== undefined && <AppImage uri={uri} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../lib/queryState';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+import { SkeletonRow } from './SkeletonRow';
 
 interface QueryFallbackProps {
   query: QueryState;
-  skeleton: ReactNode;
+  /** Defaults to rows with an avatar. */
+  skeleton?: ReactNode;
 }
 
 /** The offline, error or loading state of a query that has no data. */
@@ -41,5 +44,11 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
       />
     );
   }
-  return skeleton;
+  return (
+    skeleton ?? (
+      <Skeleton count={3}>
+        <SkeletonRow />
+      </Skeleton>
+    )
+  );
 }

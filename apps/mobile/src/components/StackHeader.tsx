@@ -54,7 +54,7 @@ export function StackHeader({ title, isForm, action, offlineHint }: StackHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 62, paddingHorizontal: spacing.gutter },
+  header: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
   // As wide as the action, which centres the title, but it gives way to a long title.
   leading: { flexShrink: 100, minWidth: sizes.touchTarget, alignItems: 'flex-start' },
   title: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { spacing } from '@degul/theme';
+import { sizes, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -29,6 +29,6 @@ export function TabHeader({ title, leading, action, offlineHint }: TabHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 62, paddingHorizontal: spacing.gutter },
+  header: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
   title: { flex: 1 },
 });

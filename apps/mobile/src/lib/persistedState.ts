@@ -1,7 +1,11 @@
-import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
-type PersistedState<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
+export interface PersistedState {
+  /** Loads the state from `storage` and saves each later change there. */
+  restoreState: (storage: StateStorage) => Promise<void>;
+  resetState: () => void;
+}
 
 const nullStorage: StateStorage = {
   getItem: () => null,
@@ -10,14 +14,14 @@ const nullStorage: StateStorage = {
 };
 
 /**
- * Creates state that is saved under `storageKey` once `restorePersistedState` has given it a storage.
+ * Creates zustand state that is saved under `storageKey`.
  * An incompatible change to its shape needs zustand's `version` and `migrate` options, with a test.
  */
 export function createPersistedState<State>(
   storageKey: string,
   initialState: State,
-): PersistedState<State> {
-  return create<State>()(
+): UseBoundStore<StoreApi<State>> & PersistedState {
+  const state = create<State>()(
     persist(() => initialState, {
       name: storageKey,
       version: 1,
@@ -25,16 +29,12 @@ export function createPersistedState<State>(
       skipHydration: true,
     }),
   );
-}
 
-export async function restorePersistedState<State>(
-  state: PersistedState<State>,
-  storage: StateStorage,
-): Promise<void> {
-  state.persist.setOptions({ storage: createJSONStorage(() => storage) });
-  await state.persist.rehydrate();
-}
-
-export function resetState<State>(state: StoreApi<State>): void {
-  state.setState(state.getInitialState(), true);
+  return Object.assign(state, {
+    async restoreState(storage: StateStorage) {
+      state.persist.setOptions({ storage: createJSONStorage(() => storage) });
+      await state.persist.rehydrate();
+    },
+    resetState: () => void state.setState(initialState, true),
+  });
 }

@@ -12,6 +12,11 @@ export function countCharacters(text: string): number {
   return countGraphemes(normalizeText(text));
 }
 
+/** The form in which texts are compared: without case, width, Unicode form or spacing. */
+export function buildSearchKey(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(invisiblePattern, '');
+}
+
 export function isBlank(text: string): boolean {
   return text.replace(invisiblePattern, '') === '';
 }

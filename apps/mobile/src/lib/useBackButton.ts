@@ -1,16 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, the Android back button calls `onPress` instead of leaving the screen. */
+/** While `isEnabled`, the Android back button calls `onPress`. The most recently enabled handler wins. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onPress]);
+  }, [isEnabled]);
 }

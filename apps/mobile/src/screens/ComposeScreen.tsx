@@ -3,15 +3,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { publishPost } from '../api/posts';
 import { showToast } from '../components/overlays/toast';
-import {
-  removePostDraft,
-  type TaggedStore,
-  updatePostDraft,
-  usePostDrafts,
-} from '../features/compose/postDrafts';
+import { type TaggedStore, updatePostDraft, usePostDrafts } from '../features/compose/postDrafts';
 import { PostEditor } from '../features/compose/PostEditor';
+import { publishDraft } from '../features/compose/publishDraft';
 
 const emptyDraft = { text: '', images: [], store: null, idempotencyKey: '' };
 
@@ -32,11 +27,11 @@ export function ComposeScreen({
   }, [draftKey, initialStore]);
 
   async function handleSubmit(images: string[]): Promise<void> {
-    const post = await publishPost(
+    const post = await publishDraft(
+      draftKey,
       { text: draft.text, kind, storeId: draft.store?.id, images },
       draft.idempotencyKey,
     );
-    removePostDraft(draftKey);
     showToast(t('compose.posted'));
 
     if (!navigation.isFocused()) {

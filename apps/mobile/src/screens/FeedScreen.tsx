@@ -1,6 +1,6 @@
 import type { Post } from '@degul/api-client';
 import { sizes } from '@degul/theme';
-import { type StaticScreenProps, useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { tabBarClearance } from '../components/tabBarMetrics';
 import { TabHeader } from '../components/TabHeader';
+import { InboxButton } from '../features/inbox/InboxButton';
 import { NewPostButton } from '../features/posts/NewPostButton';
 import { PostCard } from '../features/posts/PostCard';
 import { PostListSkeleton } from '../features/posts/PostListSkeleton';
@@ -29,7 +30,6 @@ export function FeedScreen({
   const listRef = useRef<FlashListRef<Post>>(null);
   const newPostId = route.params?.newPostId;
 
-  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newPostId]);
@@ -45,7 +45,9 @@ export function FeedScreen({
         leading={<Logo size={34} />}
         offlineHint={t('feed.offlineHint')}
         action={
-          !member && (
+          member ? (
+            <InboxButton userId={member.id} />
+          ) : (
             <Button
               isCompact
               variant="outline"

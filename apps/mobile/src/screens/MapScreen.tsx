@@ -1,36 +1,46 @@
-import { shadows, spacing } from '@degul/theme';
-import { focusManager } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { Place } from '@degul/api-client';
+import { shadows, sizes, spacing } from '@degul/theme';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type AreaFilter, useStoreAreaQuery } from '../api/stores';
+import { type AreaFilter, useStoreAreaQuery } from '../api/storeAreas';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { tabBarClearance } from '../components/tabBarMetrics';
 import { LocationBanner } from '../features/map/LocationBanner';
-import { useDeviceCoordinate } from '../features/map/locationState';
+import {
+  capitalCamera,
+  useDeviceCoordinate,
+  useSearchedPlace,
+} from '../features/map/locationState';
 import { MapFilters } from '../features/map/MapFilters';
+import { MapSearch } from '../features/map/MapSearch';
 import { StoreListSheet } from '../features/map/StoreListSheet';
-import { useLocateDevice } from '../features/map/useLocateDevice';
+import { useDevicePositionUpdates, useLocateDevice } from '../features/map/useLocateDevice';
 import { useMapViewport } from '../features/map/useMapViewport';
 import { useStoreMarkers } from '../features/map/useStoreMarkers';
 import { useServices } from '../services/context';
 import { useTheme } from '../theme/useTheme';
 
-const initialCamera = { center: { lat: 37.5665, lng: 126.978 }, zoom: 11.5 };
-
-export function MapScreen(): ReactNode {
+/** The filter lives in the route parameters, so that other screens can set it. */
+export function MapScreen({
+  route,
+}: StaticScreenProps<Partial<AreaFilter> | undefined>): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { isDark } = useTheme();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheetHeight =
     insets.bottom + tabBarClearance + Math.round(useSafeAreaFrame().height * 0.26);
 
-  const [filter, setFilter] = useState<AreaFilter>({ categories: [] });
+  const filter = { categories: [], ...route.params };
+  const { place } = useSearchedPlace();
+  const [initialCamera] = useState(place ?? capitalCamera);
   const {
     mapRef,
     zoom,
@@ -40,24 +50,16 @@ export function MapScreen(): ReactNode {
     moveCamera,
     handleViewportChange,
   } = useMapViewport();
+  const { center } = searchedArea ?? initialCamera;
   const areaQuery = useStoreAreaQuery(searchedArea?.bounds, filter);
   const markers = useStoreMarkers(areaQuery.data?.items, zoom ?? initialCamera.zoom, moveCamera);
   const deviceCoordinate = useDeviceCoordinate();
-  const locateDevice = useLocateDevice();
+  const locateDevice = useLocateDevice(moveCamera);
+  useDevicePositionUpdates();
 
-  // The permission can change in the system settings, so each return to the app asks again.
-  useEffect(() => {
-    void locateDevice({ isSilent: true });
-    return focusManager.subscribe(
-      (isFocused) => isFocused && void locateDevice({ isSilent: true }),
-    );
-  }, [locateDevice]);
-
-  async function handleLocate(): Promise<void> {
-    const coordinate = await locateDevice();
-    if (coordinate) {
-      moveCamera(coordinate);
-    }
+  function handleSelectPlace({ lat, lng, zoom: placeZoom }: Place): void {
+    useSearchedPlace.setState({ place: { center: { lat, lng }, zoom: placeZoom } });
+    moveCamera({ lat, lng }, placeZoom);
   }
 
   return (
@@ -70,19 +72,23 @@ export function MapScreen(): ReactNode {
         userPosition={deviceCoordinate}
         isDark={isDark}
         bottomPadding={sheetHeight}
+        onPress={Keyboard.dismiss}
         onViewportChange={handleViewportChange}
       />
       <IconButton
         icon="locate"
         variant="floating"
         label={t('map.locate')}
-        onPress={() => void handleLocate()}
+        onPress={locateDevice}
         style={[styles.locateButton, { bottom: sheetHeight + spacing.md }]}
       />
-      <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        <MapFilters filter={filter} onChange={setFilter} />
+      <View style={[styles.controls, { top: insets.top + spacing.sm + sizes.searchBox }]}>
+        <MapFilters
+          filter={filter}
+          onChange={(newFilter) => navigation.dispatch(CommonActions.setParams(newFilter))}
+        />
         <OfflineBanner />
-        <LocationBanner onRetry={() => void handleLocate()} />
+        <LocationBanner onRetry={locateDevice} />
         {canSearchArea && (
           <Button
             isCompact
@@ -95,9 +101,17 @@ export function MapScreen(): ReactNode {
       </View>
       <StoreListSheet
         areaQuery={areaQuery}
-        distanceOrigin={deviceCoordinate ?? (searchedArea ?? initialCamera).center}
+        goods={filter.goods}
+        distanceOrigin={deviceCoordinate ?? place?.center ?? center}
         collapsedHeight={sheetHeight}
       />
+      <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
+        <MapSearch
+          center={center}
+          onSelectPlace={handleSelectPlace}
+          onSelectGoods={(goods) => navigation.dispatch(CommonActions.setParams({ goods }))}
+        />
+      </View>
     </View>
   );
 }

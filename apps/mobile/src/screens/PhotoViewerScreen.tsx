@@ -1,12 +1,12 @@
 import { spacing } from '@degul/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
 
+import { AppImage } from '../components/AppImage';
 import { IconButton } from '../components/IconButton';
 import { PhotoCounter } from '../components/PhotoCounter';
 import { Row } from '../components/Row';
@@ -32,8 +32,8 @@ export function PhotoViewerScreen({
         keyExtractor={(uri) => uri}
         onIndexChange={setCurrentIndex}
         renderItem={(uri, index) => (
-          <Image
-            source={{ uri }}
+          <AppImage
+            uri={uri}
             alt={t('photos.position', { position: index + 1, total: uris.length })}
             contentFit="contain"
             style={{ width, height }}

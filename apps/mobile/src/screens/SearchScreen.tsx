@@ -1,42 +1,58 @@
-import { spacing } from '@degul/theme';
+import type { PostSort, SearchScope } from '@degul/api-client';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { useStoreSearchQuery } from '../api/stores';
-import { PagedList } from '../components/PagedList';
+import { ListHeader } from '../components/ListHeader';
 import { Screen } from '../components/Screen';
 import { SearchBox } from '../components/SearchBox';
-import { tabBarClearance } from '../components/tabBarMetrics';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { TabHeader } from '../components/TabHeader';
-import { NoMatches } from '../features/search/NoMatches';
-import { StoreListSkeleton } from '../features/stores/StoreListSkeleton';
-import { StoreRow } from '../features/stores/StoreRow';
+import { PostResults } from '../features/search/PostResults';
+import { saveRecentSearch } from '../features/search/recentSearches';
+import { SearchHome } from '../features/search/SearchHome';
+import { SortButton } from '../features/search/SortButton';
+import { StoreResults } from '../features/search/StoreResults';
+
+const scopes: SearchScope[] = ['stores', 'posts'];
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [term, setTerm] = useState('');
-  const storesQuery = useStoreSearchQuery(term);
+  const [scope, setScope] = useState<SearchScope>('stores');
+  const [sort, setSort] = useState<PostSort>('newest');
+  // The search box is uncontrolled, so a recent search is put into it by mounting it again.
+  const [prefill, setPrefill] = useState({ key: 0, text: '' });
+
+  function handleSelectRecent(text: string): void {
+    setPrefill({ key: prefill.key + 1, text });
+    setTerm(text);
+    saveRecentSearch(scope, text);
+  }
 
   return (
     <Screen>
       <TabHeader title={t('tabs.Search')} />
-      <SearchBox
-        label={t('compose.searchStores')}
-        onChangeTerm={setTerm}
-        style={styles.searchBox}
-      />
-      <PagedList
-        query={storesQuery}
-        renderItem={(store) => <StoreRow store={store} />}
-        skeleton={<StoreListSkeleton />}
-        emptyState={<NoMatches term={term} />}
-        bottomClearance={tabBarClearance}
-      />
+      <ListHeader>
+        <SearchBox
+          key={prefill.key}
+          defaultValue={prefill.text}
+          label={t(`search.${scope}Placeholder`)}
+          onChangeTerm={setTerm}
+          onSubmitEditing={(event) => saveRecentSearch(scope, event.nativeEvent.text)}
+        />
+        <SegmentedControl
+          values={scopes}
+          selected={scope}
+          getLabel={(value) => t(`search.${value}`)}
+          onSelect={setScope}
+        />
+        {term !== '' && scope === 'posts' && <SortButton sort={sort} onChange={setSort} />}
+      </ListHeader>
+      {term === '' && <SearchHome scope={scope} onSelectTerm={handleSelectRecent} />}
+      {term !== '' && scope === 'stores' && <StoreResults key={term} term={term} />}
+      {term !== '' && scope === 'posts' && (
+        <PostResults key={`${sort}:${term}`} term={term} sort={sort} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchBox: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
-});

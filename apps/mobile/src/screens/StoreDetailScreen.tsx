@@ -1,66 +1,67 @@
-import { spacing } from '@degul/theme';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView } from 'react-native';
 
-import { usePostsQuery } from '../api/posts';
-import { useStoreQuery } from '../api/stores';
-import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
-import { PagedList } from '../components/PagedList';
+import { isNotFoundError } from '../api/errors';
+import { findCachedStoreSummary } from '../api/storeCache';
+import { useStoreChannel, useStoreQuery } from '../api/stores';
 import { QueryFallback } from '../components/QueryFallback';
+import { RemovedState } from '../components/RemovedState';
 import { Screen } from '../components/Screen';
+import { ScrollContent } from '../components/ScrollContent';
 import { StackHeader } from '../components/StackHeader';
-import { PostCard } from '../features/posts/PostCard';
-import { PostListSkeleton } from '../features/posts/PostListSkeleton';
+import { StoreContent } from '../features/storeDetail/StoreContent';
+import { StoreDetailSkeleton } from '../features/storeDetail/StoreDetailSkeleton';
 import { StoreOverview } from '../features/storeDetail/StoreOverview';
+import { StoreTopBar } from '../features/storeDetail/StoreTopBar';
 
 export function StoreDetailScreen({ route }: StaticScreenProps<{ storeId: string }>): ReactNode {
   const { storeId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const storeQuery = useStoreQuery(storeId);
-  const postsQuery = usePostsQuery({ storeId, kind: 'feed' });
+  useStoreChannel(storeId);
 
-  if (!storeQuery.data) {
+  if (isNotFoundError(storeQuery.error)) {
     return (
-      <Screen>
-        <StackHeader title={t('store.title')} />
-        <QueryFallback query={storeQuery} skeleton={<PostListSkeleton />} />
-      </Screen>
+      <RemovedState
+        screenTitle={t('targets.store')}
+        title={t('post.storeRemoved')}
+        message={t('store.removedMessage')}
+      />
+    );
+  }
+  if (storeQuery.data) {
+    return (
+      <StoreContent
+        key={storeId}
+        store={storeQuery.data}
+        onRefresh={() => void storeQuery.refetch()}
+      />
     );
   }
 
+  const summary = findCachedStoreSummary(storeId);
+  const fallback = (
+    <QueryFallback
+      query={storeQuery}
+      skeleton={<StoreDetailSkeleton includesGallery={!summary} />}
+    />
+  );
+  if (summary) {
+    return (
+      <>
+        <ScrollView>
+          <StoreOverview store={summary}>{fallback}</StoreOverview>
+        </ScrollView>
+        <StoreTopBar />
+      </>
+    );
+  }
   return (
-    <View style={styles.screen}>
-      <PagedList
-        query={postsQuery}
-        header={<StoreOverview store={storeQuery.data} />}
-        renderItem={(post) => <PostCard post={post} />}
-        skeleton={<PostListSkeleton />}
-        emptyState={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('store.noFeedPostsTitle')}
-            message={t('store.noFeedPostsMessage')}
-          />
-        }
-      />
-      <IconButton
-        icon="chevron-back"
-        variant="floating"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-        style={[styles.backButton, { top: insets.top + spacing.sm }]}
-      />
-    </View>
+    <Screen>
+      <StackHeader title={t('targets.store')} />
+      <ScrollContent>{fallback}</ScrollContent>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  backButton: { position: 'absolute', left: spacing.gutter },
-});

@@ -15,8 +15,8 @@ export type PositionResult =
   | { status: 'denied' | 'unavailable' };
 
 export interface Geolocation {
-  /** Asks for permission if needed. A timeout resolves as `unavailable`. */
-  getCurrentPosition: () => Promise<PositionResult>;
+  /** Asks for a missing permission only if `canPrompt`. A timeout resolves as `unavailable`. */
+  getCurrentPosition: (canPrompt: boolean) => Promise<PositionResult>;
   openSettings: () => Promise<void>;
 }
 
@@ -44,7 +44,11 @@ export interface Network {
 export interface SignInProviders {
   platformBrand: 'apple' | 'google';
   /** Resolves to null if the user cancels, and rejects if the provider refuses. */
-  requestCredential: (provider: Provider) => Promise<Credential | null>;
+  requestCredential: (provider: Provider, nonce: string) => Promise<Credential | null>;
+  /** Makes the provider's SDK forget the account. With `revoke`, it also removes a link that only the device can. */
+  endSession: (provider: Provider, mode: 'signOut' | 'revoke') => Promise<void>;
+  /** The system's own button for the platform provider, where its brand rules ask for that. */
+  PlatformButton?: ComponentType<{ isDark: boolean; onPress: () => void }>;
 }
 
 export interface CrashReporter {
@@ -65,4 +69,9 @@ export interface Services {
   crashReporter: CrashReporter;
   /** Opens the share sheet. Cancellation is not an error. */
   shareLink: (title: string, url: string) => Promise<void>;
+  /** Rejects if no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+  openWebSocket: (url: string) => WebSocket;
+  hideSplashScreen: () => void;
 }

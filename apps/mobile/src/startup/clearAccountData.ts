@@ -1,11 +1,13 @@
-import { queryClient } from '../api/queryClient';
-import { reconcileDraftImages, usePostDrafts } from '../features/compose/postDrafts';
-import { resetState } from '../lib/persistedState';
+import { cacheStorageKey } from '../api/persistedCache';
+import { discardAllQueries } from '../api/queryClient';
+import { reconcileDraftImages } from '../features/compose/postDrafts';
 import type { Services } from '../services/types';
+import { accountStates } from './persistedStates';
 
 /** Removes from the device everything that belongs to the account that signed out. */
-export function clearAccountData({ imageFiles }: Services): void {
-  resetState(usePostDrafts);
+export function clearAccountData({ imageFiles, keyValueStorage }: Services): void {
+  accountStates.forEach((state) => state.resetState());
   reconcileDraftImages(imageFiles);
-  void queryClient.resetQueries();
+  discardAllQueries();
+  void keyValueStorage.removeItem(cacheStorageKey);
 }

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { configureHttpClient } from '../api/httpClient';
-import { useSession } from '../auth/session';
+import { subscribeToSignOut } from '../auth/session';
 import type { Services } from '../services/types';
 import { clearAccountData } from './clearAccountData';
 
@@ -16,11 +16,7 @@ export function connectServices(services: Services): () => void {
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background'),
   );
-  const unsubscribeSession = useSession.subscribe((current, previous) => {
-    if (previous.session && !current.session) {
-      clearAccountData(services);
-    }
-  });
+  const unsubscribeSession = subscribeToSignOut(() => clearAccountData(services));
 
   return () => {
     unsubscribeNetwork();

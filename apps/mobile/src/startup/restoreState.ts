@@ -1,9 +1,8 @@
+import { restoreCache } from '../api/persistedCache';
 import { useSession } from '../auth/session';
-import { reconcileDraftImages, usePostDrafts } from '../features/compose/postDrafts';
-import { useLanguagePreference } from '../i18n/language';
-import { restorePersistedState } from '../lib/persistedState';
+import { reconcileDraftImages } from '../features/compose/postDrafts';
 import type { Services } from '../services/types';
-import { useThemePreference } from '../theme/useTheme';
+import { accountStates, deviceStates } from './persistedStates';
 
 export async function restoreState({
   secureStorage,
@@ -11,10 +10,9 @@ export async function restoreState({
   imageFiles,
 }: Services): Promise<void> {
   await Promise.all([
-    restorePersistedState(useSession, secureStorage),
-    restorePersistedState(useThemePreference, keyValueStorage),
-    restorePersistedState(useLanguagePreference, keyValueStorage),
-    restorePersistedState(usePostDrafts, keyValueStorage),
+    useSession.restoreState(secureStorage),
+    ...[...deviceStates, ...accountStates].map((state) => state.restoreState(keyValueStorage)),
   ]);
   reconcileDraftImages(imageFiles);
+  await restoreCache(keyValueStorage);
 }

@@ -6,6 +6,7 @@ import regularFont from 'pretendard/dist/public/static/Pretendard-Regular.otf';
 import semiboldFont from 'pretendard/dist/public/static/Pretendard-SemiBold.otf';
 import { useEffect, useState } from 'react';
 
+import { startSavingCache } from '../api/persistedCache';
 import type { Services } from '../services/types';
 import { connectServices } from './connectServices';
 import { restoreState } from './restoreState';
@@ -30,5 +31,15 @@ export function useStartup(services: Services): boolean {
     return disconnectServices;
   }, [services]);
 
-  return isRestored && (areFontsLoaded || fontError !== null);
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    services.hideSplashScreen();
+    return startSavingCache(services.keyValueStorage);
+  }, [isReady, services]);
+
+  return isReady;
 }

@@ -12,7 +12,6 @@ import { hideToast, useToast } from './toast';
 
 const displayDurationMs = 3500;
 const retryDisplayDurationMs = 8000;
-const headerHeight = 62;
 
 /** Shows the toast below the header, where neither the keyboard nor a sheet covers it. */
 export function ToastHost(): ReactNode {
@@ -36,7 +35,7 @@ export function ToastHost(): ReactNode {
 
   return (
     toast && (
-      <View style={[styles.container, { top: insets.top + headerHeight }]}>
+      <View style={[styles.container, { top: insets.top + sizes.header }]}>
         <Row role="status" gap="md" style={styles.toast}>
           <AppText weight="semibold" color="background" style={styles.message}>
             {toast.message}

@@ -2,6 +2,8 @@ import { createContext, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+import { showToast } from './toast';
+
 interface SheetState {
   /** An element whose root is a `Sheet`. It stays mounted during the closing animation. */
   content: ReactElement | null;
@@ -27,4 +29,9 @@ export function closeSheet(): void {
 
 export function unmountSheet(): void {
   useSheet.setState({ content: null, isOpen: false });
+}
+
+export function closeSheetWithToast(message: string): void {
+  closeSheet();
+  showToast(message);
 }

@@ -2,7 +2,7 @@ import type { StoreSummary } from '@degul/api-client';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoreSearchQuery } from '../../api/stores';
+import { useStoreSearchQuery } from '../../api/search';
 import { Sheet } from '../../components/overlays/Sheet';
 import { closeSheet } from '../../components/overlays/sheetState';
 import { QueryFallback } from '../../components/QueryFallback';

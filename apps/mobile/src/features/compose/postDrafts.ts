@@ -23,7 +23,7 @@ interface PostDraft extends PostContent {
 /** The key is `feed` for the member's post, and the store ID for a store post. */
 export const usePostDrafts = createPersistedState<Record<string, PostDraft>>('post-drafts', {});
 
-export function updatePostDraft(draftKey: string, changes: Partial<PostContent>): void {
+export function updatePostDraft(draftKey: string, changes: Partial<PostDraft>): void {
   usePostDrafts.setState((drafts) => {
     const draft = drafts[draftKey] ?? {
       text: '',
@@ -31,7 +31,9 @@ export function updatePostDraft(draftKey: string, changes: Partial<PostContent>)
       store: null,
       idempotencyKey: randomUUID(),
     };
-    return { [draftKey]: { ...draft, ...changes } };
+    // Text that is written anew is another post, even if an earlier attempt reached the server.
+    const idempotencyKey = changes.text === '' ? randomUUID() : draft.idempotencyKey;
+    return { [draftKey]: { ...draft, idempotencyKey, ...changes } };
   });
 }
 

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { AreaFilter } from '../../api/stores';
+import type { AreaFilter } from '../../api/storeAreas';
 import { Chip } from '../../components/Chip';
+import { RemovableChip } from '../../components/RemovableChip';
 import { CategoryChips } from '../stores/CategoryChips';
 
 interface MapFiltersProps {
@@ -17,14 +18,29 @@ export function MapFilters({ filter, onChange }: MapFiltersProps): ReactNode {
 
   return (
     <ScrollView
+      key={filter.goods}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
+      {filter.goods !== undefined && (
+        <RemovableChip
+          isTinted
+          icon="pricetag"
+          text={filter.goods}
+          onRemove={() => onChange({ ...filter, goods: undefined })}
+        />
+      )}
       <Chip
         text={t('map.allCategories')}
         isSelected={filter.categories.length === 0}
         onPress={() => onChange({ ...filter, categories: [] })}
+      />
+      <Chip
+        icon="time-outline"
+        text={t('map.openNow')}
+        isSelected={filter.openNow === true}
+        onPress={() => onChange({ ...filter, openNow: filter.openNow ? undefined : true })}
       />
       <CategoryChips
         selected={filter.categories}

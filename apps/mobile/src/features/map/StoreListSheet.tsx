@@ -1,6 +1,7 @@
 import type { StoreArea } from '@degul/api-client';
 import { spacing } from '@degul/theme';
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +14,22 @@ import { SheetHandle } from '../../components/overlays/SheetHandle';
 import { QueryFallback } from '../../components/QueryFallback';
 import { tabBarClearance } from '../../components/tabBarMetrics';
 import { type Coordinate, getDistanceMeters } from '../../lib/geo';
+import { useBackButton } from '../../lib/useBackButton';
 import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { StoreRow } from '../stores/StoreRow';
+import { NearestStores } from './NearestStores';
 import { StoreListHeader } from './StoreListHeader';
 
 interface StoreListSheetProps {
   areaQuery: UseQueryResult<StoreArea>;
+  goods: string | undefined;
   distanceOrigin: Coordinate;
   collapsedHeight: number;
 }
 
 export function StoreListSheet({
   areaQuery,
+  goods,
   distanceOrigin,
   collapsedHeight,
 }: StoreListSheetProps): ReactNode {
@@ -33,12 +38,19 @@ export function StoreListSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '78%'], [collapsedHeight]);
+  useBackButton(useIsFocused() && isExpanded, () => sheetRef.current?.collapse());
 
   // While offline, the previous area's stores would pass for those of the requested area.
   const area = areaQuery.isPaused && areaQuery.isPlaceholderData ? undefined : areaQuery.data;
   const rows = area?.items
     .map((store) => ({ store, distanceMeters: getDistanceMeters(distanceOrigin, store) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
+
+  const emptyState = goods ? (
+    <NearestStores goods={goods} origin={distanceOrigin} />
+  ) : (
+    <EmptyState icon="map-outline" title={t('map.emptyTitle')} message={t('map.emptyMessage')} />
+  );
 
   return (
     <BottomSheet
@@ -64,15 +76,7 @@ export function StoreListSheet({
         keyExtractor={(row) => row.store.id}
         renderItem={({ item }) => <StoreRow {...item} />}
         ListEmptyComponent={
-          area ? (
-            <EmptyState
-              icon="map-outline"
-              title={t('map.emptyTitle')}
-              message={t('map.emptyMessage')}
-            />
-          ) : (
-            <QueryFallback query={areaQuery} skeleton={<StoreListSkeleton />} />
-          )
+          area ? emptyState : <QueryFallback query={areaQuery} skeleton={<StoreListSkeleton />} />
         }
         contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + tabBarClearance }}
       />

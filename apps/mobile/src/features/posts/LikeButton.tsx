@@ -17,14 +17,8 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../lib/useIsOnline';
-import { showErrorToast } from '../errors/showErrorToast';
 import { requireMember } from '../signIn/requireMember';
-
-function sendLike(postId: string, liked: boolean): void {
-  submitLike(postId, liked).catch((error: unknown) =>
-    showErrorToast(error, () => sendLike(postId, liked)),
-  );
-}
+import { runWrite } from '../writes/runWrite';
 
 export function LikeButton({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +31,7 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
   function toggleLike(): void {
     scale.set(withSequence(withTiming(1.3, { duration: durationsMs.fast }), withSpring(1)));
     void impactAsync(ImpactFeedbackStyle.Light);
-    sendLike(post.id, !liked);
+    runWrite(() => submitLike(post.id, !liked));
   }
 
   return (

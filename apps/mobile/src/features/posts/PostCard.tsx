@@ -1,38 +1,59 @@
 import type { Post } from '@degul/api-client';
-import { spacing } from '@degul/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PhotoGrid } from '../../components/PhotoGrid';
-import { Row } from '../../components/Row';
-import { LikeButton } from './LikeButton';
+import { HiddenBadge } from '../moderation/HiddenBadge';
+import { PostActions } from './PostActions';
 import { PostHeader } from './PostHeader';
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactNode {
-  const navigation = useNavigation();
+interface PostCardProps {
+  post: Post;
+  /** Present on Post Detail, where the card does not open anything. */
+  detail?: { onPressComments: () => void; onDeleted: () => void };
+}
 
-  return (
+export const PostCard = memo(function PostCard({ post, detail }: PostCardProps): ReactNode {
+  const navigation = useNavigation();
+  const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
+  const openPhoto = (initialIndex: number): void =>
+    navigation.navigate('PhotoViewer', { uris: post.images, initialIndex });
+
+  const card = (
     <Card role="article">
-      <PostHeader post={post} />
-      <AppText>{post.text}</AppText>
+      <HiddenBadge content={post} />
+      <PostHeader post={post} onDeleted={detail?.onDeleted} />
+      <AppText selectable={detail !== undefined}>{post.text}</AppText>
       {post.images.length > 0 && (
-        <PhotoGrid
-          uris={post.thumbnails}
-          onPressPhoto={(initialIndex) =>
-            navigation.navigate('PhotoViewer', { uris: post.images, initialIndex })
-          }
-        />
+        <PhotoGrid uris={post.thumbnails} onPressPhoto={detail ? openPhoto : openPost} />
       )}
-      <Row style={styles.actions}>
-        <LikeButton post={post} />
-      </Row>
+      <PostActions
+        post={post}
+        showsViewCount={detail !== undefined}
+        onPressComments={detail?.onPressComments ?? openPost}
+      />
     </Card>
+  );
+
+  if (detail) {
+    return card;
+  }
+  // Not one accessibility element, which would hide the controls inside. The comment button opens the post too.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={openPost}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      {card}
+    </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  actions: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  pressed: { opacity: 0.85 },
 });

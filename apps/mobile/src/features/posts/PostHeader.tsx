@@ -1,38 +1,49 @@
 import type { Post } from '@degul/api-client';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { removePost } from '../../api/posts';
 import { AgeText } from '../../components/AgeText';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
+import { MoreButton } from '../../components/MoreButton';
+import type { MenuItem } from '../../components/overlays/MenuSheet';
 import { Row } from '../../components/Row';
+import { buildContentMenuItems } from '../moderation/menuItems';
+import { Byline } from '../profile/Byline';
+import { buildAuthorMenuItems } from '../writes/authorMenuItems';
 import { StoreChip } from './StoreChip';
 
-export function PostHeader({ post }: { post: Post }): ReactNode {
-  const { t } = useTranslation();
-  const publishingStore = post.kind === 'store' ? post.store : undefined;
-
-  return (
-    <Row gap="md">
-      <Avatar uri={publishingStore ? publishingStore.thumbnailUrl : post.author?.avatarUrl} />
-      <View style={styles.details}>
-        <Row gap="xs">
-          <AppText weight="bold" numberOfLines={1}>
-            {publishingStore?.name ?? post.author?.nickname ?? t('common.deletedUser')}
-          </AppText>
-          <AgeText time={post.createdAt} isEdited={post.editedAt !== undefined} />
-        </Row>
-        <Row>
-          {publishingStore && <Badge icon="storefront" tone="accent" text={t('post.storePost')} />}
-          {!publishingStore && post.storeId !== undefined && <StoreChip store={post.store} />}
-        </Row>
-      </View>
-    </Row>
-  );
+interface PostHeaderProps {
+  post: Post;
+  onDeleted?: () => void;
 }
 
-const styles = StyleSheet.create({
-  details: { flex: 1, gap: 2 },
-});
+export function PostHeader({ post, onDeleted }: PostHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const publishingStore = post.kind === 'store' ? post.store : undefined;
+
+  function getMenuItems(): MenuItem[] {
+    const authorItems = buildAuthorMenuItems(
+      'post',
+      () => navigation.navigate('EditPost', { post }),
+      () => removePost(post.id).then(onDeleted),
+    );
+    return buildContentMenuItems('post', post, authorItems);
+  }
+
+  return (
+    <Byline
+      author={post.author}
+      store={publishingStore}
+      nameSuffix={<AgeText time={post.createdAt} isEdited={post.editedAt !== undefined} />}
+      menu={<MoreButton label={t('post.options')} getItems={getMenuItems} />}
+    >
+      <Row>
+        {publishingStore && <Badge icon="storefront" tone="accent" text={t('post.storePost')} />}
+        {!publishingStore && post.storeId !== undefined && <StoreChip store={post.store} />}
+      </Row>
+    </Byline>
+  );
+}

@@ -1,10 +1,11 @@
 import type { User } from '@degul/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProfileMutation } from '../../api/account';
+import { saveProfile } from '../../api/account';
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -14,7 +15,7 @@ import { maxNicknameLength, nicknameSchema } from './nicknameSchema';
 export function NicknameForm({ onSaved }: { onSaved: (user: User) => void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const updateProfile = useUpdateProfileMutation();
+  const updateProfile = useMutation({ mutationFn: saveProfile });
   const form = useForm({ resolver: zodResolver(nicknameSchema), defaultValues: { nickname: '' } });
 
   const handleSubmit = form.handleSubmit((values) =>

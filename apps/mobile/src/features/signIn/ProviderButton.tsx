@@ -5,6 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../services/context';
+import { useTheme } from '../../theme/useTheme';
 import { BrandMark } from './BrandMark';
 import type { Brand } from './brands';
 
@@ -24,6 +26,13 @@ export function ProviderButton({
   const { t } = useTranslation();
   const { fill, border, text } = brandColors[brand];
   const label = t(`signIn.${brand}`);
+  const { isDark } = useTheme();
+  const { PlatformButton, platformBrand } = useServices().signInProviders;
+
+  // The system's button has no disabled or loading state.
+  if (PlatformButton && brand === platformBrand && !disabled) {
+    return <PlatformButton isDark={isDark} onPress={onPress} />;
+  }
 
   return (
     <Touchable

@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
 import { Sheet } from '../../components/overlays/Sheet';
 import { closeSheet } from '../../components/overlays/sheetState';
+import { LegalLinks } from '../links/LegalLinks';
 import { NicknameForm } from './NicknameForm';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -46,6 +47,7 @@ export function SignInSheet({ onSignedIn }: { onSignedIn?: () => void }): ReactN
       ) : (
         <NicknameForm onSaved={handleUser} />
       )}
+      <LegalLinks />
     </Sheet>
   );
 }

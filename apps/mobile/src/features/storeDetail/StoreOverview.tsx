@@ -1,34 +1,36 @@
-import type { Store } from '@degul/api-client';
+import type { Store, StoreSummary } from '@degul/api-client';
 import { radii, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { createStyles } from '../../theme/createStyles';
+import { HiddenBadge } from '../moderation/HiddenBadge';
 import { getMainCategory } from '../stores/categories';
 import { StoreGallery } from './StoreGallery';
 import { StoreSummaryView } from './StoreSummaryView';
 
-export function StoreOverview({ store }: { store: Store }): ReactNode {
-  const { t } = useTranslation();
+interface StoreOverviewProps {
+  /** A summary from a list, until the complete store has loaded. */
+  store: StoreSummary & Partial<Store>;
+  children: ReactNode;
+}
+
+/** The gallery and the panel below it. */
+export function StoreOverview({ store, children }: StoreOverviewProps): ReactNode {
   const styles = useStyles();
+  const imageUris = store.images ?? (store.thumbnailUrl ? [store.thumbnailUrl] : []);
 
   return (
     <>
-      <StoreGallery uris={store.images} category={getMainCategory(store.categories)} />
+      <StoreGallery uris={imageUris} category={getMainCategory(store.categories)} />
       <View style={styles.panel}>
-        <StoreSummaryView store={store} />
-        {store.description !== '' && <AppText>{store.description}</AppText>}
-        <Row>
-          <Icon name="location-outline" size={18} color="textSecondary" />
-          <AppText>{store.address}</AppText>
-        </Row>
-        <AppText role="heading" variant="heading">
-          {t('store.feedPosts')}
-        </AppText>
+        <OfflineBanner />
+        <View style={styles.content}>
+          <HiddenBadge content={store} />
+          <StoreSummaryView store={store} />
+          {children}
+        </View>
       </View>
     </>
   );
@@ -36,11 +38,14 @@ export function StoreOverview({ store }: { store: Store }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   panel: {
-    gap: 10,
     marginTop: -radii.xl,
-    padding: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.gutter,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  content: { gap: 10, paddingHorizontal: spacing.gutter },
 }));

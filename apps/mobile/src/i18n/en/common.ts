@@ -7,6 +7,15 @@ export const common = {
   clearText: 'Clear text',
   removeItem: 'Remove {{name}}',
   deletedUser: 'Deleted user',
+  add: 'Add',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  edit: 'Edit',
+  save: 'Save',
+  share: 'Share',
+  goBack: 'Go back',
+  optional: 'Optional',
+  changesSaved: 'Changes saved',
 };
 
 export const tabs = { Feed: 'Feed', Map: 'Map', Search: 'Search', Me: 'Me' };
@@ -41,4 +50,34 @@ export const photos = {
   accessDenied: 'Allow photo access in Settings to add photos.',
   unreadable: "Couldn't open that photo. Choose a JPEG or PNG.",
   overLimit: 'Only the first {{limit}} fit.',
+};
+
+export const discard = {
+  title: 'Discard changes?',
+  message: "What you entered won't be saved.",
+  confirm: 'Discard',
+};
+
+export const deletion = {
+  post: {
+    title: 'Delete this post?',
+    message: "Its photos and comments go with it. This can't be undone.",
+    done: 'Post deleted',
+  },
+  comment: {
+    title: 'Delete this comment?',
+    message: "Replies to it stay. This can't be undone.",
+    done: 'Comment deleted',
+  },
+  review: {
+    title: 'Delete your review?',
+    message: 'Your rating no longer counts for this store.',
+    done: 'Review deleted',
+  },
+  store: {
+    title: 'Delete this store?',
+    message:
+      "It leaves the map and search, with its photos, reviews and goods tags. This can't be undone.",
+    done: 'Store deleted',
+  },
 };

@@ -3,6 +3,8 @@ import type { FieldError, ProblemCode } from '@degul/api-client';
 export const errors = {
   network: "Couldn't reach Degul. Check your connection and try again.",
   storeRemoved: 'That store was removed. Choose another or remove the tag.',
+  parentRemoved: 'That comment was deleted. Cancel the reply to post yours as a comment.',
+  cannotOpen: 'No app on this phone can open that.',
 };
 
 export const problems: Record<ProblemCode, string> = {
@@ -21,6 +23,9 @@ export const problems: Record<ProblemCode, string> = {
   image_corrupt: 'That photo is damaged. Choose another.',
   unavailable: 'Degul is busy right now. Try again in a moment.',
   internal: 'Something went wrong. Please try again.',
+  suspended: 'Your account is suspended, so you can read but not post. Contact us from Settings.',
+  limit_reached: 'This list is full. It can hold 100.',
+  rate_limited: "That's a lot at once. Wait a minute and try again.",
 };
 
 export const fieldErrors: Record<FieldError['code'], string> = {
@@ -30,4 +35,11 @@ export const fieldErrors: Record<FieldError['code'], string> = {
   too_many: 'Choose up to {{limit}}.',
   invalid: "This has a format or a character that can't be used.",
   not_found: 'This is no longer available.',
+  blocked_word: "This has a word that isn't allowed on Degul.",
+};
+
+export const crash = {
+  title: 'Something broke',
+  message: "We've been told about it. Your post draft is safe.",
+  restart: 'Start again',
 };

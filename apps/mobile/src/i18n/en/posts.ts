@@ -12,6 +12,13 @@ export const post = {
   unlike_other: 'Unlike, {{count}} likes',
   storeRemoved: 'Store removed',
   storePost: 'Store post',
+  options: 'Post options',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  viewCount_one: '{{count}} view',
+  viewCount_other: '{{count}} views',
+  removedTitle: 'This post is gone',
+  removedMessage: 'It was deleted or is no longer visible to you.',
 };
 
 export const compose = {
@@ -25,4 +32,22 @@ export const compose = {
   changeStore: 'Change store',
   searchStores: 'Search stores',
   posted: 'Posted',
+  editPost: 'Edit post',
+};
+
+export const comments = {
+  title: 'Comments',
+  options: 'Comment options',
+  reply: 'Reply',
+  replyingTo: 'Replying to {{nickname}}',
+  cancelReply: 'Cancel reply',
+  writeComment: 'Write a comment',
+  writeReply: 'Write a reply',
+  send: 'Send',
+  edit: 'Edit comment',
+  deleted: 'Deleted comment',
+  author: 'Author',
+  owner: 'Owner',
+  emptyTitle: 'No comments yet',
+  emptyMessage: 'Start the conversation below.',
 };

@@ -10,14 +10,21 @@ export const categories: Record<Category, string> = {
 };
 
 export const store = {
-  title: 'Store',
   owner: 'Owner · {{nickname}}',
   reviewCount_one: '{{count}} review',
   reviewCount_other: '{{count}} reviews',
   removedMessage: 'This store is no longer on Degul.',
-  feedPosts: 'Feed posts',
-  noFeedPostsTitle: 'No posts from this store yet',
-  noFeedPostsMessage: 'Been here? Share what you got.',
+  options: 'Store options',
+  directions: 'Directions',
+  call: 'Call',
+  website: 'Website',
+  save: 'Save',
+  saved: 'Saved',
+  saveDone: "Saved. You'll hear when it posts.",
+  unsaveDone: 'Removed from saved stores',
+  copy: 'Copy',
+  copyDone: 'Address copied',
+  newStorePost: 'New store post',
 };
 
 export const map = {
@@ -38,6 +45,10 @@ export const map = {
   locationUnavailable: "Couldn't find your location.",
   locationApproximate: 'Your location is approximate',
   openSettings: 'Settings',
+  searchPlaceholder: 'Search a place or goods',
+  openNow: 'Open now',
+  nearestElsewhere: 'None here. The nearest that have it:',
+  goodsNowhere: 'No store has this yet.',
 };
 
 export const search = {
@@ -46,4 +57,22 @@ export const search = {
   noMatchesMessage: 'Check the spelling or try fewer words.',
   noStoresTitle: 'No stores yet',
   noStoresMessage: 'Stores appear here once their owners register them.',
+  postsPlaceholder: 'Search posts',
+  stores: 'Stores',
+  posts: 'Posts',
+  recent: 'Recent searches',
+  clearAll: 'Clear all',
+  recentStores: 'Recently added stores',
+  recentPosts: 'Recent posts',
+  trendingGoods: 'Most reported this week',
+  limited: 'Limited results',
+  limitedHint: 'Only matches at the start',
+  sortBy: 'Sort by',
+};
+
+export const sorts = {
+  newest: 'Newest',
+  likes: 'Likes',
+  comments: 'Comments',
+  views: 'Views',
 };

@@ -7,6 +7,15 @@ export const common = {
   clearText: '입력 지우기',
   removeItem: '{{name}} 삭제',
   deletedUser: '탈퇴한 사용자',
+  add: '추가',
+  cancel: '취소',
+  delete: '삭제',
+  edit: '수정',
+  save: '저장',
+  share: '공유',
+  goBack: '돌아가기',
+  optional: '선택 사항',
+  changesSaved: '변경 사항을 저장했어요',
 };
 
 export const tabs = { Feed: '피드', Map: '지도', Search: '검색', Me: '마이' };
@@ -41,4 +50,33 @@ export const photos = {
   accessDenied: '사진을 추가하려면 설정에서 사진 접근을 허용해 주세요.',
   unreadable: '사진을 열 수 없어요. JPEG나 PNG 파일을 선택해 주세요.',
   overLimit: '앞의 {{limit}}장만 추가했어요.',
+};
+
+export const discard = {
+  title: '작성을 그만둘까요?',
+  message: '입력한 내용은 저장되지 않아요.',
+  confirm: '그만두기',
+};
+
+export const deletion = {
+  post: {
+    title: '이 글을 삭제할까요?',
+    message: '사진과 댓글도 함께 사라지고 되돌릴 수 없어요.',
+    done: '글을 삭제했어요',
+  },
+  comment: {
+    title: '이 댓글을 삭제할까요?',
+    message: '답글은 남아 있고, 삭제는 되돌릴 수 없어요.',
+    done: '댓글을 삭제했어요',
+  },
+  review: {
+    title: '리뷰를 삭제할까요?',
+    message: '별점도 매장 평점에서 빠져요.',
+    done: '리뷰를 삭제했어요',
+  },
+  store: {
+    title: '이 매장을 삭제할까요?',
+    message: '사진, 리뷰, 굿즈 태그와 함께 지도와 검색에서 사라지고 되돌릴 수 없어요.',
+    done: '매장을 삭제했어요',
+  },
 };

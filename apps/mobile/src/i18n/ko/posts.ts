@@ -12,6 +12,13 @@ export const post = {
   unlike_other: '좋아요 취소, {{count}}개',
   storeRemoved: '삭제된 매장',
   storePost: '매장 소식',
+  options: '글 메뉴',
+  commentCount_one: '댓글 {{count}}개',
+  commentCount_other: '댓글 {{count}}개',
+  viewCount_one: '조회 {{count}}',
+  viewCount_other: '조회 {{count}}',
+  removedTitle: '볼 수 없는 글이에요',
+  removedMessage: '삭제되었거나 더 이상 공개되지 않는 글이에요.',
 };
 
 export const compose = {
@@ -25,4 +32,22 @@ export const compose = {
   changeStore: '매장 변경',
   searchStores: '매장 검색',
   posted: '글을 올렸어요',
+  editPost: '글 수정',
+};
+
+export const comments = {
+  title: '댓글',
+  options: '댓글 메뉴',
+  reply: '답글 달기',
+  replyingTo: '{{nickname}}님에게 답글 쓰는 중',
+  cancelReply: '답글 취소',
+  writeComment: '댓글 쓰기',
+  writeReply: '답글 쓰기',
+  send: '보내기',
+  edit: '댓글 수정',
+  deleted: '삭제된 댓글',
+  author: '작성자',
+  owner: '사장님',
+  emptyTitle: '아직 댓글이 없어요',
+  emptyMessage: '첫 댓글을 남겨 보세요.',
 };

@@ -8,14 +8,21 @@ export const categories = {
 };
 
 export const store = {
-  title: '매장',
   owner: '사장님 · {{nickname}}',
   reviewCount_one: '리뷰 {{count}}개',
   reviewCount_other: '리뷰 {{count}}개',
   removedMessage: '더 이상 데굴에 없는 매장이에요.',
-  feedPosts: '피드 글',
-  noFeedPostsTitle: '아직 이 매장의 글이 없어요',
-  noFeedPostsMessage: '다녀오셨나요? 뽑은 굿즈를 자랑해 주세요.',
+  options: '매장 메뉴',
+  directions: '길찾기',
+  call: '전화',
+  website: '웹사이트',
+  save: '저장',
+  saved: '저장됨',
+  saveDone: '저장했어요. 새 소식이 올라오면 알려 드릴게요.',
+  unsaveDone: '저장한 매장에서 뺐어요',
+  copy: '복사',
+  copyDone: '주소를 복사했어요',
+  newStorePost: '매장 소식 쓰기',
 };
 
 export const map = {
@@ -36,6 +43,10 @@ export const map = {
   locationUnavailable: '현재 위치를 찾지 못했어요.',
   locationApproximate: '대략적인 위치를 사용 중이에요',
   openSettings: '설정',
+  searchPlaceholder: '지역, 역, 굿즈 검색',
+  openNow: '영업 중',
+  nearestElsewhere: '이 지역에는 없어요. 가장 가까운 매장은 여기예요.',
+  goodsNowhere: '아직 이 굿즈가 있는 매장이 없어요.',
 };
 
 export const search = {
@@ -44,4 +55,22 @@ export const search = {
   noMatchesMessage: '맞춤법을 확인하거나 검색어를 줄여 보세요.',
   noStoresTitle: '아직 매장이 없어요',
   noStoresMessage: '사장님이 매장을 등록하면 여기에 표시돼요.',
+  postsPlaceholder: '글 검색',
+  stores: '매장',
+  posts: '글',
+  recent: '최근 검색어',
+  clearAll: '모두 지우기',
+  recentStores: '새로 등록된 매장',
+  recentPosts: '최근 글',
+  trendingGoods: '이번 주 많이 제보된 굿즈',
+  limited: '일부 결과만 표시 중',
+  limitedHint: '앞부분이 일치하는 결과예요',
+  sortBy: '정렬',
+};
+
+export const sorts = {
+  newest: '최신순',
+  likes: '좋아요순',
+  comments: '댓글순',
+  views: '조회순',
 };

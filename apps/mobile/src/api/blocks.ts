@@ -1,0 +1,31 @@
+import { type Author, blockUser, listBlockedUsers, unblockUser } from '@degul/api-client';
+
+import type { PagedQuery } from '../lib/queryState';
+import { commentKeys } from './comments';
+import { removeCachedItems } from './pages';
+import { postKeys } from './postCache';
+import { invalidateAllQueries, queryClient } from './queryClient';
+import { reviewKeys } from './reviews';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useBlockedMembersQuery(): PagedQuery<Author> {
+  return usePagedQuery({
+    queryKey: ['blocks'],
+    fetchPage: (cursor, signal) => listBlockedUsers({ query: { cursor }, signal }),
+  });
+}
+
+export async function blockMember(userId: string): Promise<void> {
+  await blockUser({ path: { id: userId } });
+
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  for (const queryKey of [postKeys.lists, commentKeys.all, reviewKeys.all]) {
+    removeCachedItems<{ authorId?: string }>(queryKey, (item) => item.authorId === userId);
+  }
+  invalidateAllQueries();
+}
+
+export async function unblockMember(userId: string): Promise<void> {
+  await unblockUser({ path: { id: userId } });
+  invalidateAllQueries();
+}

@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+
+export const ImageCredentialsContext = createContext<{
+  apiUrl: string;
+  accessToken: string;
+} | null>(null);

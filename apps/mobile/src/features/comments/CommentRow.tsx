@@ -1,0 +1,97 @@
+import type { Comment, Post } from '@degul/api-client';
+import { radii, spacing } from '@degul/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AgeText } from '../../components/AgeText';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { MoreButton } from '../../components/MoreButton';
+import type { MenuItem } from '../../components/overlays/MenuSheet';
+import { Row } from '../../components/Row';
+import { TextButton } from '../../components/TextButton';
+import { createStyles } from '../../theme/createStyles';
+import { HiddenBadge } from '../moderation/HiddenBadge';
+import { buildContentMenuItems } from '../moderation/menuItems';
+import { Byline } from '../profile/Byline';
+import { buildAuthorMenuItems } from '../writes/authorMenuItems';
+
+interface CommentRowProps {
+  comment: Comment;
+  post: Post;
+  onReply: () => void;
+  onEdit: () => void;
+  onDelete: () => Promise<void>;
+}
+
+const avatarSize = 34;
+const replyAvatarSize = 28;
+
+export function CommentRow({
+  comment,
+  post,
+  onReply,
+  onEdit,
+  onDelete,
+}: CommentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isReply = comment.parentId !== undefined;
+
+  if (comment.status === 'deleted') {
+    return (
+      <Row gap="md">
+        <Avatar uri={undefined} size={avatarSize} fallbackIcon="trash-outline" />
+        <AppText color="textSecondary">{t('comments.deleted')}</AppText>
+      </Row>
+    );
+  }
+
+  const nameSuffix = (
+    <>
+      {comment.authorId === post.authorId && <Badge isSmall text={t('comments.author')} />}
+      {comment.authorId === post.store?.ownerId && (
+        <Badge isSmall tone="accent" text={t('comments.owner')} />
+      )}
+      <AgeText time={comment.createdAt} isEdited={comment.editedAt !== undefined} />
+    </>
+  );
+  const getMenuItems = (): MenuItem[] =>
+    buildContentMenuItems('comment', comment, buildAuthorMenuItems('comment', onEdit, onDelete));
+
+  return (
+    <View role="listitem" style={isReply && styles.reply}>
+      {isReply && <View style={styles.connector} />}
+      <Byline
+        author={comment.author}
+        avatarSize={isReply ? replyAvatarSize : avatarSize}
+        nameSuffix={nameSuffix}
+        menu={<MoreButton label={t('comments.options')} getItems={getMenuItems} />}
+      >
+        <HiddenBadge content={comment} />
+        <AppText selectable>{comment.text}</AppText>
+        {!isReply && comment.status === 'active' && (
+          <TextButton label={t('comments.reply')} onPress={onReply} style={styles.replyButton} />
+        )}
+      </Byline>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  reply: { marginLeft: avatarSize + spacing.md },
+  connector: {
+    position: 'absolute',
+    left: -30,
+    top: -spacing.sm,
+    width: 24,
+    height: 23,
+    borderLeftWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderBottomLeftRadius: radii.sm,
+    borderColor: colors.borderStrong,
+  },
+  replyButton: { alignSelf: 'flex-start', justifyContent: 'flex-start' },
+}));

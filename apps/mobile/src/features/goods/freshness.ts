@@ -1,0 +1,34 @@
+import type { StockReport } from '@degul/api-client';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { t } from 'i18next';
+
+import { formatAge } from '../../i18n/formatAge';
+
+export type Freshness = 'today' | 'recent' | 'soldOut' | 'outdated';
+
+const outdatedAfterDays = 14;
+
+export function getFreshness(
+  { availability, reportedAt }: StockReport,
+  currentTime: number,
+): Freshness {
+  const ageInDays = differenceInDays(currentTime, reportedAt);
+  if (ageInDays >= outdatedAfterDays) {
+    return 'outdated';
+  }
+  if (availability === 'sold_out') {
+    return 'soldOut';
+  }
+  return ageInDays < 1 ? 'today' : 'recent';
+}
+
+export function formatStockReport(
+  { availability, reportedAt }: StockReport,
+  currentTime: number,
+): string {
+  if (availability === 'sold_out') {
+    return t('goods.soldOutState');
+  }
+  const age = formatAge(reportedAt, currentTime);
+  return age === t('age.now') ? t('goods.seenNow') : t('goods.seenAgo', { age });
+}

@@ -1,0 +1,93 @@
+import type { Author, StoreReference } from '@degul/api-client';
+import { sizes, textStyles } from '@degul/theme';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Row } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+
+interface BylineProps {
+  /** Undefined for a deleted account. */
+  author: Author | undefined;
+  /** Shown and opened in place of the author. */
+  store?: StoreReference;
+  avatarSize?: number;
+  /** Follows the name on its line. */
+  nameSuffix?: ReactNode;
+  menu: ReactNode;
+  /** Shown below the name. */
+  children?: ReactNode;
+}
+
+/** An author's avatar and name, both of which open their profile. */
+export function Byline({
+  author,
+  store,
+  avatarSize = sizes.touchTarget,
+  nameSuffix,
+  menu,
+  children,
+}: BylineProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = store?.name ?? author?.nickname;
+
+  function handlePress(): void {
+    if (store) {
+      navigation.navigate('StoreDetail', { storeId: store.id });
+    } else if (author) {
+      navigation.navigate('Profile', { userId: author.id });
+    }
+  }
+
+  return (
+    <Row gap="md" align="flex-start">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        hitSlop={(sizes.touchTarget - avatarSize) / 2}
+        onPress={handlePress}
+      >
+        <Avatar
+          uri={store ? store.thumbnailUrl : author?.avatarUrl}
+          size={avatarSize}
+          fallbackIcon={store && 'storefront'}
+        />
+      </Pressable>
+      <View style={[styles.details, { minHeight: avatarSize }]}>
+        <Row wrap gap="xs" style={styles.nameLine}>
+          {name ? (
+            <Touchable
+              role="link"
+              label={name}
+              layoutHeight={textStyles.body.lineHeight}
+              onPress={handlePress}
+              style={styles.name}
+            >
+              <AppText weight="bold" numberOfLines={1}>
+                {name}
+              </AppText>
+            </Touchable>
+          ) : (
+            <AppText weight="bold" color="textSecondary">
+              {t('common.deletedUser')}
+            </AppText>
+          )}
+          {nameSuffix}
+        </Row>
+        {children}
+      </View>
+      {menu}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1, justifyContent: 'center', gap: 2 },
+  nameLine: { rowGap: 0 },
+  name: { maxWidth: '100%' },
+});

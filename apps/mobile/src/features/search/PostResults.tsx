@@ -1,0 +1,30 @@
+import type { PostSort } from '@degul/api-client';
+import type { ReactNode } from 'react';
+
+import { usePostSearchQuery } from '../../api/search';
+import { PagedList } from '../../components/PagedList';
+import { RowGroup } from '../../components/RowGroup';
+import { tabBarClearance } from '../../components/tabBarMetrics';
+import { StoreListSkeleton } from '../stores/StoreListSkeleton';
+import { LimitedBanner } from './LimitedBanner';
+import { NoMatches } from './NoMatches';
+import { PostRow } from './PostRow';
+
+export function PostResults({ term, sort }: { term: string; sort: PostSort }): ReactNode {
+  const postsQuery = usePostSearchQuery(term, sort);
+
+  return (
+    <PagedList
+      query={postsQuery}
+      header={postsQuery.isLimited ? <LimitedBanner /> : undefined}
+      renderItem={(post) => (
+        <RowGroup>
+          <PostRow post={post} searchTerm={term} />
+        </RowGroup>
+      )}
+      skeleton={<StoreListSkeleton />}
+      emptyState={<NoMatches term={term} />}
+      bottomClearance={tabBarClearance}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { StoreSummary } from '@degul/api-client';
+import { sizes, spacing } from '@degul/theme';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { createStyles } from '../../theme/createStyles';
+import { OpenStateText } from '../hours/OpenStateText';
+
+interface StoreTopBarProps {
+  /** Present once the gallery has scrolled away. The bar is then opaque and names the store. */
+  titleStore?: StoreSummary;
+  actions?: ReactNode;
+  /** Pinned below the bar. */
+  children?: ReactNode;
+}
+
+export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, titleStore && styles.opaque, { paddingTop: insets.top }]}>
+      <Row style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.title}>
+          <AppText variant="heading" numberOfLines={1}>
+            {titleStore?.name}
+          </AppText>
+          {titleStore?.openState && <OpenStateText openState={titleStore.openState} />}
+        </View>
+        {actions}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  opaque: { backgroundColor: colors.surface, pointerEvents: 'auto' },
+  row: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
+  title: { flex: 1, marginLeft: spacing.xs },
+}));

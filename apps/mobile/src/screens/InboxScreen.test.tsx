@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { mockRoute } from '../../tests/fakeApi';
+import { receiveMessage } from '../../tests/fakeSocket';
+import { buildPage, currentUser, otherAuthor } from '../../tests/fixtures';
+import { findButton, findRequest } from '../../tests/queries';
+import { renderScreen } from '../../tests/renderScreen';
+
+function openInbox(overrides) {
+  const notification = {
+    id: 'notification-1',
+    type: 'like',
+    actor: otherAuthor,
+    actorCount: 1,
+    postId: 'post-1',
+    isRead: false,
+    createdAt: 1000,
+    ...overrides,
+  };
+  mockRoute('GET /notifications', buildPage([notification]));
+  return renderScreen('Inbox', { viewer: currentUser });
+}
+
+it('groups the likes of a post', async () => {
+  await openInbox({ actorCount: 3 });
+
+  expect(await screen.findByText('bori_bear and 2 others liked your post')).toBeVisible();
+});
+
+it('marks what it shows as read', async () => {
+  await openInbox();
+
+  expect((await findRequest('POST /notifications/read')).body).toEqual({ until: 1000 });
+});
+
+it('updates the bell on inbox:update', async () => {
+  const { services } = await renderScreen('Feed', { viewer: currentUser });
+  mockRoute('GET /notifications/unread-count', { unreadCount: 3 });
+
+  await receiveMessage(services, { type: 'inbox:update', channel: 'user:user-1' });
+
+  expect(await findButton('Inbox, 3 unread')).toBeVisible();
+});

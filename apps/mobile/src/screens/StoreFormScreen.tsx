@@ -1,0 +1,115 @@
+import type { Store, StoreInput } from '@degul/api-client';
+import { spacing } from '@degul/theme';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { getErrorMessage, getFieldErrorMessage, getProblem } from '../api/errors';
+import { editStore, registerStore } from '../api/stores';
+import { BottomBar } from '../components/BottomBar';
+import { Button } from '../components/Button';
+import { ErrorText } from '../components/ErrorText';
+import { showToast } from '../components/overlays/toast';
+import { Screen } from '../components/Screen';
+import { StackHeader } from '../components/StackHeader';
+import { useDiscardPrompt } from '../components/useDiscardPrompt';
+import { useImageUploads } from '../features/photos/useImageUploads';
+import { StoreFields } from '../features/storeForm/StoreFields';
+import {
+  type StoreFormValues,
+  storeSchema,
+  type ValidStoreValues,
+} from '../features/storeForm/storeSchema';
+import { buildFormValues, buildStoreInput } from '../features/storeForm/storeValues';
+import { useIsOnline } from '../lib/useIsOnline';
+
+const fieldNames = Object.keys(storeSchema.shape) as (keyof StoreFormValues)[];
+
+/** Registers a store, or edits the one in the route parameters. */
+export function StoreFormScreen({
+  route,
+}: StaticScreenProps<{ store: Store } | undefined>): ReactNode {
+  const store = route.params?.store;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const uploads = useImageUploads();
+  const [idempotencyKey] = useState(() => randomUUID());
+  const form = useForm({
+    resolver: zodResolver(storeSchema),
+    defaultValues: buildFormValues(store),
+  });
+  const [isRetry, setIsRetry] = useState(false);
+  const { errors, isDirty } = form.formState;
+  const leaveAfterSave = useDiscardPrompt(isDirty);
+
+  function writeStore(body: StoreInput): Promise<Store> {
+    return store ? editStore(store.id, body) : registerStore(body, idempotencyKey, isRetry);
+  }
+
+  const submission = useMutation({
+    mutationFn: (values: ValidStoreValues) =>
+      uploads.submitWithUrls(values.images, (urls) => writeStore(buildStoreInput(values, urls))),
+    onSuccess: ({ id }) => {
+      showToast(t(store ? 'common.changesSaved' : 'storeForm.registered'));
+      leaveAfterSave(
+        store
+          ? undefined
+          : () => navigation.dispatch(StackActions.replace('StoreDetail', { storeId: id })),
+      );
+    },
+    onError: (error) => {
+      setIsRetry(true);
+      for (const fieldError of getProblem(error)?.errors ?? []) {
+        form.setError(
+          fieldNames.find((name) => name === fieldError.field) ?? 'root',
+          { message: getFieldErrorMessage(fieldError) },
+          { shouldFocus: true },
+        );
+      }
+    },
+  });
+
+  // The field itself may be scrolled out of view.
+  const firstFieldError = fieldNames.map((name) => errors[name]?.message).find(Boolean);
+  return (
+    <Screen avoidsKeyboard={false}>
+      <StackHeader isForm title={t(store ? 'storeForm.editTitle' : 'storeForm.registerTitle')} />
+      <KeyboardAwareScrollView
+        bottomOffset={spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        <StoreFields form={form} uploads={uploads} storeId={store?.id} />
+      </KeyboardAwareScrollView>
+      <BottomBar>
+        <ErrorText
+          message={
+            firstFieldError ?? (submission.error ? getErrorMessage(submission.error) : undefined)
+          }
+        />
+        <Button
+          label={t('storeForm.submit')}
+          disabled={!isOnline || uploads.isPicking}
+          isLoading={submission.isPending}
+          onPress={() => void form.handleSubmit((values) => submission.mutate(values))()}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

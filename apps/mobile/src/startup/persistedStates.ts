@@ -1,0 +1,12 @@
+import { usePostDrafts } from '../features/compose/postDrafts';
+import { useSearchedPlace } from '../features/map/locationState';
+import { useRecentSearches } from '../features/search/recentSearches';
+import { useLanguagePreference } from '../i18n/language';
+import type { PersistedState } from '../lib/persistedState';
+import { useThemePreference } from '../theme/useTheme';
+
+/** State that outlives a sign-out. */
+export const deviceStates: PersistedState[] = [useThemePreference, useLanguagePreference];
+
+/** State that a sign-out clears. */
+export const accountStates: PersistedState[] = [usePostDrafts, useRecentSearches, useSearchedPlace];
