@@ -21,6 +21,7 @@ CREATE TABLE goods_tags (
     hidden_reason  report_reason,
     UNIQUE (store_id, label_key)
 );
+CREATE INDEX goods_tags_label_index ON goods_tags (label_key) WHERE status = 'active';
 
 CREATE TABLE goods_tag_additions (
     tag_id  uuid NOT NULL REFERENCES goods_tags,

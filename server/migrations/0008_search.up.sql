@@ -9,8 +9,10 @@ CREATE FUNCTION build_grams(search_text text) RETURNS tsvector
 
 -- The grams have their own tables so that other updates do not rewrite their index entries.
 CREATE TABLE post_search (
-    post_id uuid PRIMARY KEY REFERENCES posts,
-    grams   tsvector NOT NULL
+    post_id    uuid PRIMARY KEY REFERENCES posts,
+    -- A copy, so that matches can be sorted without reading their posts.
+    created_at timestamptz NOT NULL,
+    grams      tsvector NOT NULL
 );
 CREATE INDEX post_search_grams_index ON post_search USING gin (grams) WITH (fastupdate = off);
 
@@ -24,8 +26,8 @@ CREATE INDEX store_search_grams_index ON store_search USING gin (grams) WITH (fa
 
 CREATE FUNCTION update_post_search() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO post_search (post_id, grams)
-    VALUES (NEW.id, build_grams(NEW.text_key))
+    INSERT INTO post_search (post_id, created_at, grams)
+    VALUES (NEW.id, NEW.created_at, build_grams(NEW.text_key))
     ON CONFLICT (post_id) DO UPDATE SET grams = excluded.grams;
     RETURN NULL;
 END $$;
@@ -57,6 +59,7 @@ CREATE TRIGGER update_store_search AFTER INSERT OR UPDATE OF status ON goods_tag
     FOR EACH ROW EXECUTE FUNCTION update_store_search();
 
 -- The sort orders of a post search.
+CREATE INDEX post_search_newest_index ON post_search (created_at, post_id);
 CREATE INDEX post_counters_likes_index ON post_counters (like_count, post_id);
 CREATE INDEX post_counters_comments_index ON post_counters (comment_count, post_id);
 CREATE INDEX post_counters_views_index ON post_counters (view_count, post_id);

@@ -35,6 +35,9 @@ func main() {
 }
 
 func runServer(ctx context.Context) error {
+	// Load caches its result, so this overlaps the decoding with the migrations.
+	go func() { _, _ = gazetteer.Load() }()
+
 	database, err := devdb.LoadDatabase()
 	if err != nil {
 		return err

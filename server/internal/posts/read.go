@@ -14,7 +14,8 @@ import (
 	"degul.app/server/internal/stores"
 )
 
-const newestFirstSQL = "posts.created_at DESC, posts.id DESC"
+// NewestFirstSQL is the order that BuildCursor belongs to.
+const NewestFirstSQL = "posts.created_at DESC, posts.id DESC"
 
 // Filter restricts a list of posts. A nil field matches every post.
 type Filter struct {
@@ -90,8 +91,8 @@ func (s *Service) selectNewest(ctx context.Context, condition string, rowLimit i
 		WHERE %s AND %s
 		ORDER BY %s
 		LIMIT %d`,
-		condition, access.PostVisibleSQL, newestFirstSQL, rowLimit)
-	return SelectPosts(ctx, s.Pool, subquery, newestFirstSQL, args)
+		condition, access.PostVisibleSQL, NewestFirstSQL, rowLimit)
+	return SelectPosts(ctx, s.Pool, subquery, NewestFirstSQL, args)
 }
 
 // SelectPosts completes the rows of subquery, which must select visible rows of the posts table.

@@ -1,9 +1,6 @@
 package search
 
 import (
-	"strconv"
-
-	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
 	"degul.app/server/internal/posts"
 )
@@ -19,20 +16,23 @@ const (
 	SortViews    Sort = "views"
 )
 
-// sortKey is the pair of columns that the index of a Sort holds.
+// sortKey describes a Sort. table has an index on column and post_id.
 type sortKey struct {
-	valueColumn string
-	idColumn    string
-	// cursorValueSQL is the cursor's sort value in the type of valueColumn.
+	table  string
+	column string
+	// cursorValueSQL is the cursor's sort value in the type of column.
 	cursorValueSQL string
+	// resultOrderSQL is the same order for posts.SelectPosts.
+	resultOrderSQL string
 	buildCursor    func(posts.Post) pagination.Cursor
 }
 
 var sortKeys = map[Sort]sortKey{
 	SortNewest: {
-		valueColumn:    "posts.created_at",
-		idColumn:       "posts.id",
+		table:          "post_search",
+		column:         "created_at",
 		cursorValueSQL: "@cursor_time",
+		resultOrderSQL: posts.NewestFirstSQL,
 		buildCursor:    posts.BuildCursor,
 	},
 	SortLikes:    newCounterSortKey("like_count", func(post posts.Post) int { return post.LikeCount }),
@@ -42,29 +42,12 @@ var sortKeys = map[Sort]sortKey{
 
 func newCounterSortKey(column string, getCount func(posts.Post) int) sortKey {
 	return sortKey{
-		valueColumn:    "post_counters." + column,
-		idColumn:       "post_counters.post_id",
+		table:          "post_counters",
+		column:         column,
 		cursorValueSQL: "@cursor_value::bigint",
+		resultOrderSQL: column + " DESC, posts.id DESC",
 		buildCursor: func(post posts.Post) pagination.Cursor {
 			return pagination.Cursor{SortValue: int64(getCount(post)), ID: post.ID}
 		},
 	}
-}
-
-func (k sortKey) buildOrderSQL() string {
-	return k.valueColumn + " DESC, " + k.idColumn + " DESC"
-}
-
-// buildSelectSQL returns the query for the first rowLimit visible posts after the cursor that
-// satisfy condition.
-func (k sortKey) buildSelectSQL(condition string, rowLimit int) string {
-	return `
-		SELECT posts.*, ` + k.valueColumn + ` AS sort_value
-		FROM posts
-		JOIN post_counters ON post_counters.post_id = posts.id
-		WHERE (` + k.valueColumn + `, ` + k.idColumn + `) < (` + k.cursorValueSQL + `, @cursor_id)
-			AND ` + access.PostVisibleSQL + `
-			AND ` + condition + `
-		ORDER BY ` + k.buildOrderSQL() + `
-		LIMIT ` + strconv.Itoa(rowLimit)
 }

@@ -3,7 +3,6 @@ package stores
 import (
 	"cmp"
 	"context"
-	"maps"
 	"slices"
 
 	"github.com/jackc/pgx/v5"
@@ -22,6 +21,8 @@ const (
 	extraCandidateCount = 100
 )
 
+var worldBounds = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
+
 // AreaFilter selects the stores of a map viewport. An empty list or text matches every store.
 type AreaFilter struct {
 	Bounds          orb.Bound
@@ -38,77 +39,76 @@ type Area struct {
 	HasMore bool
 }
 
-// proximityQuery selects the stores that satisfy conditions and goods and are nearest center.
-type proximityQuery struct {
-	center     orb.Point
-	limit      int
-	goods      string
-	conditions string
-	args       pgx.NamedArgs
+const isInBoundsSQL = `
+	project_coordinate(lng, lat) <@ box(project_coordinate(@west, @south), project_coordinate(@east, @north))`
+
+const areaClausesSQL = `
+		AND ` + isInBoundsSQL + `
+		AND (coalesce(cardinality(@categories::text[]), 0) = 0 OR categories && @categories)
+		AND (coalesce(cardinality(@geohash_prefixes::text[]), 0) = 0 OR geohash ^@ ANY(@geohash_prefixes))
+		AND (NOT @is_open_now OR ` + isOpenSQL + `)
+	ORDER BY distance
+	LIMIT @candidate_count`
+
+// buildByDistanceSQL returns the subquery for the stores that satisfy indexCondition, nearest first.
+// Its limit is no limit, but the planner cannot tell. It therefore chooses the nearest-neighbour scan,
+// and keeps the other filters outside, where their estimates cannot change that choice.
+func buildByDistanceSQL(indexCondition string) string {
+	return `(
+		SELECT *, project_coordinate(lng, lat) <-> project_coordinate(@center_lng, @center_lat) AS distance
+		FROM stores
+		WHERE status <> 'deleted' AND ` + indexCondition + `
+		ORDER BY distance
+		LIMIT (SELECT NULL::bigint)
+	)`
 }
 
 // ListStoresInArea returns the 200 visible stores that match filter and are nearest the centre of
 // its bounds, nearest first.
 func (s *Service) ListStoresInArea(ctx context.Context, viewer access.Viewer, filter AreaFilter) (Area, error) {
-	conditions := `
-		AND project_coordinate(lng, lat) <@ box(project_coordinate(@west, @south), project_coordinate(@east, @north))
-		AND (coalesce(cardinality(@categories::text[]), 0) = 0 OR categories && @categories)
-		AND (coalesce(cardinality(@geohash_prefixes::text[]), 0) = 0 OR geohash ^@ ANY(@geohash_prefixes))`
-	if filter.IsOpenNow {
-		conditions += " AND " + isOpenSQL
-	}
-
-	return s.selectNearest(ctx, viewer, proximityQuery{
-		center:     filter.Bounds.Center(),
-		limit:      maxAreaStoreCount,
-		goods:      filter.Goods,
-		conditions: conditions,
-		args: pgx.NamedArgs{
-			"west":             filter.Bounds.Left(),
-			"south":            filter.Bounds.Bottom(),
-			"east":             filter.Bounds.Right(),
-			"north":            filter.Bounds.Top(),
-			"categories":       filter.Categories,
-			"geohash_prefixes": filter.GeohashPrefixes,
-		},
-	})
+	return s.selectNearest(ctx, viewer, filter, filter.Bounds.Center(), maxAreaStoreCount)
 }
 
 // ListNearestStores returns the 5 visible stores nearest center that have a goods tag containing goods.
 func (s *Service) ListNearestStores(
 	ctx context.Context, viewer access.Viewer, center orb.Point, goods string,
 ) ([]Summary, error) {
-	area, err := s.selectNearest(ctx, viewer, proximityQuery{center: center, limit: maxNearestStoreCount, goods: goods})
+	area, err := s.selectNearest(ctx, viewer, AreaFilter{Bounds: worldBounds, Goods: goods}, center, maxNearestStoreCount)
 	return area.Stores, err
 }
 
-func (s *Service) selectNearest(ctx context.Context, viewer access.Viewer, query proximityQuery) (Area, error) {
+func (s *Service) selectNearest(
+	ctx context.Context, viewer access.Viewer, filter AreaFilter, center orb.Point, limit int,
+) (Area, error) {
+	indexCondition := isInBoundsSQL
 	var goodsPatterns []string
-	if goodsKey := textnorm.BuildKey(query.goods); goodsKey != "" {
-		goodsPatterns = postgres.BuildSubstringPatterns(goodsKey)
-		query.conditions += " AND EXISTS (SELECT FROM goods_tags WHERE store_id = stores.id AND " + goodsMatchSQL + ")"
+	if goodsKey := textnorm.BuildKey(filter.Goods); goodsKey != "" {
+		// For rare goods, the location index would have to visit every store within the bounds.
+		indexCondition, goodsPatterns = hasGoodsSQL, postgres.BuildSubstringPatterns(goodsKey)
 	}
-	args := viewer.BindArgs(pgx.NamedArgs{
-		"goods_patterns":  goodsPatterns,
-		"center_lng":      query.center.Lon(),
-		"center_lat":      query.center.Lat(),
-		"candidate_count": query.limit + extraCandidateCount,
-	})
-	maps.Copy(args, query.args)
 
-	// The planner chooses the nearest-neighbour scan only when the limit is a subquery.
-	candidates, err := s.SelectSummaries(ctx, s.Pool, query.conditions+`
-		ORDER BY project_coordinate(lng, lat) <-> project_coordinate(@center_lng, @center_lat)
-		LIMIT (SELECT @candidate_count::integer)`,
-		args)
+	candidates, err := s.selectSummariesFrom(ctx, s.Pool, buildByDistanceSQL(indexCondition), areaClausesSQL,
+		viewer.BindArgs(pgx.NamedArgs{
+			"west":             filter.Bounds.Left(),
+			"south":            filter.Bounds.Bottom(),
+			"east":             filter.Bounds.Right(),
+			"north":            filter.Bounds.Top(),
+			"categories":       filter.Categories,
+			"geohash_prefixes": filter.GeohashPrefixes,
+			"is_open_now":      filter.IsOpenNow,
+			"goods_patterns":   goodsPatterns,
+			"center_lng":       center.Lon(),
+			"center_lat":       center.Lat(),
+			"candidate_count":  limit + extraCandidateCount,
+		}))
 	if err != nil {
 		return Area{}, err
 	}
 
 	slices.SortStableFunc(candidates, func(first, second Summary) int {
-		return cmp.Compare(first.measureDistance(query.center), second.measureDistance(query.center))
+		return cmp.Compare(first.measureDistance(center), second.measureDistance(center))
 	})
-	area := Area{Stores: candidates[:min(len(candidates), query.limit)], HasMore: len(candidates) > query.limit}
+	area := Area{Stores: candidates[:min(len(candidates), limit)], HasMore: len(candidates) > limit}
 	return area, s.SetMatchedGoods(ctx, viewer, area.Stores, goodsPatterns)
 }
 

@@ -13,11 +13,16 @@ import (
 	"degul.app/server/internal/access"
 )
 
-// goodsMatchSQL excludes hidden tags for every viewer, because a match cannot be marked as hidden.
-var goodsMatchSQL = `
-	goods_tags.label_key LIKE ANY(@goods_patterns::text[])
-	AND goods_tags.status = 'active'
-	AND ` + access.GoodsTagVisibleSQL
+// isTagMatchableSQL excludes hidden tags for every viewer, because a match cannot be marked as hidden.
+var isTagMatchableSQL = "goods_tags.status = 'active' AND " + access.GoodsTagVisibleSQL
+
+// hasGoodsSQL uses arrays to fix the order of the lookups: labels, their tags, then those stores.
+var hasGoodsSQL = `id = ANY(ARRAY(
+	SELECT store_id
+	FROM goods_tags
+	WHERE label_key = ANY(ARRAY(SELECT label_key FROM goods_labels WHERE label_key LIKE ANY(@goods_patterns)))
+		AND ` + isTagMatchableSQL + `
+))`
 
 // GoodsMatch is a goods tag that a search or filter matched, with its latest stock report.
 type GoodsMatch struct {
@@ -40,7 +45,7 @@ func (s *Service) SetMatchedGoods(ctx context.Context, viewer access.Viewer, sum
 	rows, err := s.Pool.Query(ctx, `
 		SELECT DISTINCT ON (store_id) store_id, label, availability, reported_at
 		FROM goods_tags
-		WHERE store_id = ANY(@store_ids) AND `+goodsMatchSQL+`
+		WHERE store_id = ANY(@store_ids) AND label_key LIKE ANY(@goods_patterns::text[]) AND `+isTagMatchableSQL+`
 		ORDER BY
 			store_id,
 			(SELECT count(*) FROM unnest(@goods_patterns::text[]) AS pattern WHERE label_key LIKE pattern) DESC,

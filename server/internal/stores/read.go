@@ -97,10 +97,17 @@ func GetMetadata(
 func (s *Service) SelectSummaries(
 	ctx context.Context, querier postgres.Querier, clauses string, args pgx.NamedArgs,
 ) ([]Summary, error) {
+	return s.selectSummariesFrom(ctx, querier, "stores", clauses, args)
+}
+
+// selectSummariesFrom is SelectSummaries on source, which has the columns of the stores table.
+func (s *Service) selectSummariesFrom(
+	ctx context.Context, querier postgres.Querier, source, clauses string, args pgx.NamedArgs,
+) ([]Summary, error) {
 	args["now"] = s.Now()
 	rows, err := querier.Query(ctx, `
 		SELECT `+summaryColumnsSQL+`
-		FROM stores
+		FROM `+source+` AS stores
 		WHERE `+access.StoreVisibleSQL+clauses,
 		args)
 	if err != nil {

@@ -1,0 +1,64 @@
+package search
+
+import (
+	"strconv"
+
+	"degul.app/server/internal/access"
+)
+
+// candidateSet is the posts that one phase of a search examines.
+type candidateSet struct {
+	// selectSQL selects post_id and the sort column.
+	selectSQL string
+	// limitSQL is how many rows after the cursor are examined.
+	limitSQL string
+}
+
+// buildScanCandidates returns the first phase: the next posts in sort order.
+func (k sortKey) buildScanCandidates() candidateSet {
+	return candidateSet{limitSQL: "5000", selectSQL: `SELECT post_id, ` + k.column + ` FROM ` + k.table}
+}
+
+// buildIndexCandidates returns the second phase: the matches of the gram index. Without
+// MATERIALIZED, the planner may read in sort order instead, which for a rare term is the whole table.
+func (k sortKey) buildIndexCandidates() candidateSet {
+	return candidateSet{limitSQL: "ALL", selectSQL: `
+		WITH matches AS MATERIALIZED (
+			SELECT post_id, ` + k.column + `
+			FROM post_search
+			LEFT JOIN post_counters USING (post_id)
+			WHERE grams @@ @gram_query::text::tsquery
+		)
+		SELECT * FROM matches`}
+}
+
+// buildPrefixCandidates returns the candidates of a limited search, which does not use post_search.
+func (k sortKey) buildPrefixCandidates() candidateSet {
+	return candidateSet{limitSQL: "ALL", selectSQL: `
+		SELECT post_id, ` + k.column + `
+		FROM posts
+		JOIN post_counters ON post_id = posts.id
+		WHERE status <> 'deleted' AND ` + buildPrefixSQL("text_key")}
+}
+
+// buildPageSQL returns the query for the first rowLimit candidates that are visible and contain
+// every term. LIMIT 1 makes the join a nested loop, which reads posts only until the page is full.
+func (k sortKey) buildPageSQL(candidates candidateSet, rowLimit int) string {
+	return `
+		SELECT posts.*
+		FROM (
+			SELECT *
+			FROM (` + candidates.selectSQL + `) AS candidates (post_id, sort_value)
+			WHERE (sort_value, post_id) < (` + k.cursorValueSQL + `, @cursor_id)
+			ORDER BY sort_value DESC, post_id DESC
+			LIMIT ` + candidates.limitSQL + `
+		) AS candidates
+		CROSS JOIN LATERAL (
+			SELECT *
+			FROM posts
+			WHERE id = candidates.post_id AND text_key LIKE ALL(@patterns) AND ` + access.PostVisibleSQL + `
+			LIMIT 1
+		) AS posts
+		ORDER BY sort_value DESC, post_id DESC
+		LIMIT ` + strconv.Itoa(rowLimit)
+}
