@@ -18,7 +18,7 @@ func (s *testServer) sendRefresh(t *testing.T, refreshToken string) testResponse
 func (s *testServer) refreshSession(t *testing.T, client *testClient) *testClient {
 	t.Helper()
 	session := decodeBody[apigen.Session](t, s.sendRefresh(t, client.RefreshToken), http.StatusOK)
-	return &testClient{baseURL: client.baseURL, Session: session}
+	return &testClient{baseURL: s.visitor.baseURL, Session: session}
 }
 
 func TestSignIn_SameIdentityFindsSameUser(t *testing.T) {

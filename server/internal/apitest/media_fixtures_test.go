@@ -7,7 +7,9 @@ import (
 	"image/png"
 	"mime/multipart"
 	"net/http"
+	"path/filepath"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -71,4 +73,11 @@ func (c *testClient) downloadImage(t *testing.T, imageURL string) image.Image {
 	decoded, err := jpeg.Decode(bytes.NewReader(response.body))
 	require.NoError(t, err)
 	return decoded
+}
+
+func (s *testServer) listImageFiles(t *testing.T) []string {
+	t.Helper()
+	paths, err := filepath.Glob(strings.TrimPrefix(s.config.MediaBucketURL, "file://") + "/*/*.jpg")
+	require.NoError(t, err)
+	return paths
 }

@@ -179,3 +179,16 @@ func TestDatabase_RejectsStorePostOfNonOwner(t *testing.T) {
 
 	assert.True(t, postgres.IsConstraintViolation(err, "posts_store_owner_check"), "error: %v", err)
 }
+
+func TestCreatePost_RetrySucceedsAfterStoreIsDeleted(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner, member := server.createMember(t), server.createMember(t).withHeader("Idempotency-Key", "draft-1")
+	input := apigen.PostInput{Text: "Hello", StoreID: new(owner.createStore(t).ID)}
+	first := member.createPostFrom(t, input)
+	owner.deleteResource(t, buildStorePath(*input.StoreID))
+
+	second := member.createPostFrom(t, input)
+
+	assert.Equal(t, first.ID, second.ID)
+}

@@ -4,8 +4,10 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/text/unicode/norm"
 
 	"degul.app/server/internal/apigen"
@@ -65,6 +67,8 @@ func TestUpdateMe_RejectsInvalidNickname(t *testing.T) {
 	for nickname, expectedCode := range map[string]apigen.FieldErrorCode{
 		"   ":                   "required",
 		"\u3164\u3164":          "required",
+		"a\u200B":               "too_short",
+		"가\u3164":               "too_short",
 		"a":                     "too_short",
 		strings.Repeat("가", 17): "too_long",
 		"nul\x00byte":           "invalid",
@@ -98,4 +102,39 @@ func TestUpdateMe_EmptyAvatarURLDeletesAvatar(t *testing.T) {
 
 	assert.Nil(t, member.getMe(t).AvatarURL)
 	assert.Equal(t, http.StatusNotFound, member.get(t, avatar.URL).status)
+}
+
+func TestUpdateMe_RecordsTermsAcceptanceWithFirstNickname(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	user := server.signIn(t, "new user")
+	require.Equal(t, 1, server.countRows(t, "users WHERE terms_accepted_at IS NULL"))
+
+	user.setNickname(t, "first")
+	server.advanceClock(10 * time.Minute)
+	user.setNickname(t, "second")
+
+	assert.Equal(t, 1, server.countRows(t, "users WHERE terms_accepted_at <= $1", time.Now()))
+}
+
+func buildUserPath(member *testClient) string {
+	return "/users/" + member.User.ID.String()
+}
+
+func (c *testClient) getProfile(t *testing.T, member *testClient) apigen.Profile {
+	t.Helper()
+	return decodeBody[apigen.Profile](t, c.get(t, buildUserPath(member)), http.StatusOK)
+}
+
+func TestGetProfile_CountsVisibleContent(t *testing.T) {
+	t.Parallel()
+	server, store, member := newStoreScenario(t)
+	member.saveReview(t, store.ID, 5)
+	member.createStore(t)
+	member.createPost(t)
+	server.createModerator(t).hideTarget(t, target{"post", member.createPost(t).ID})
+
+	profile := server.visitor.getProfile(t, member)
+
+	assert.Equal(t, []int{1, 1, 1}, []int{profile.PostCount, profile.StoreCount, profile.ReviewCount})
 }

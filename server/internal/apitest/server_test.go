@@ -13,6 +13,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -170,4 +171,15 @@ func (s *testServer) execSQL(t *testing.T, statement string, args ...any) {
 	t.Helper()
 	_, err := s.Pool.Exec(t.Context(), statement, args...)
 	require.NoError(t, err)
+}
+
+// holdLock runs statement in a transaction that stays open until the end of the test.
+func (s *testServer) holdLock(t *testing.T, statement string) pgx.Tx {
+	t.Helper()
+	tx, err := s.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = tx.Rollback(context.Background()) })
+	_, err = tx.Exec(t.Context(), statement)
+	require.NoError(t, err)
+	return tx
 }

@@ -1,0 +1,95 @@
+package apitest
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"degul.app/server/internal/apigen"
+)
+
+func buildBlockPath(member *testClient) string {
+	return "/me/blocks/" + member.User.ID.String()
+}
+
+func (c *testClient) blockMember(t *testing.T, member *testClient) {
+	t.Helper()
+	requireStatus(t, c.put(t, buildBlockPath(member), nil), http.StatusNoContent)
+}
+
+func newBlockScenario(t *testing.T) (server *testServer, blocker, blocked *testClient) {
+	t.Helper()
+	server = newTestServer(t)
+	blocker, blocked = server.createMember(t), server.createMember(t)
+	blocker.blockMember(t, blocked)
+	return server, blocker, blocked
+}
+
+func TestBlockUser_AffectsOnlyBlocker(t *testing.T) {
+	t.Parallel()
+	server, blocker, blocked := newBlockScenario(t)
+
+	blocked.createPost(t)
+
+	assert.Empty(t, blocker.listPosts(t, "").Items)
+	assert.Len(t, server.createMember(t).listPosts(t, "").Items, 1)
+}
+
+func TestBlockUser_RefusesLikeAndCommentOnBlockersPost(t *testing.T) {
+	t.Parallel()
+	_, blocker, blocked := newBlockScenario(t)
+
+	postPath := buildPostPath(blocker.createPost(t).ID)
+
+	assertProblem(t, blocked.post(t, postPath+"/like", object{"liked": true}), http.StatusForbidden, "forbidden")
+	assertProblem(t, blocked.post(t, postPath+"/comments", object{"text": "Hello"}), http.StatusForbidden, "forbidden")
+}
+
+func TestBlockUser_KeepsProfileAndAvatarReadable(t *testing.T) {
+	t.Parallel()
+	_, blocker, blocked := newBlockScenario(t)
+	blocked.setAvatar(t, blocked.uploadImage(t).URL)
+
+	profile := blocker.getProfile(t, blocked)
+
+	assert.True(t, profile.IsBlocked)
+	assert.Equal(t, http.StatusOK, blocker.get(t, *profile.AvatarURL).status)
+}
+
+func TestBlockUser_RejectsOwnAccount(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	assertProblem(t, member.put(t, buildBlockPath(member), nil), http.StatusForbidden, "forbidden")
+}
+
+func TestBlockUser_RejectsUnknownUser(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	assertProblem(t, member.put(t, "/me/blocks/"+uuid.NewString(), nil), http.StatusNotFound, "not_found")
+}
+
+func TestUnblockUser_RestoresContent(t *testing.T) {
+	t.Parallel()
+	_, blocker, blocked := newBlockScenario(t)
+	blocked.createPost(t)
+
+	blocker.deleteResource(t, buildBlockPath(blocked))
+
+	assert.Len(t, blocker.listPosts(t, "").Items, 1)
+}
+
+func TestListBlockedUsers_ReturnsMostRecentFirst(t *testing.T) {
+	t.Parallel()
+	server, blocker, older := newBlockScenario(t)
+	newer := server.createMember(t)
+	blocker.blockMember(t, newer)
+
+	members := listAllPages[apigen.Author](t, blocker, "/me/blocks?limit=1")
+
+	actual := mapItems(members, func(member apigen.Author) uuid.UUID { return member.ID })
+	assert.Equal(t, []uuid.UUID{newer.User.ID, older.User.ID}, actual)
+}

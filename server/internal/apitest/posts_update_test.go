@@ -1,0 +1,132 @@
+package apitest
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"degul.app/server/internal/apigen"
+)
+
+func (c *testClient) updatePost(t *testing.T, postID uuid.UUID, input apigen.PostInput) apigen.Post {
+	t.Helper()
+	return decodeBody[apigen.Post](t, c.put(t, buildPostPath(postID), input), http.StatusOK)
+}
+
+func (c *testClient) createStorePost(t *testing.T, storeID uuid.UUID) apigen.Post {
+	t.Helper()
+	return c.createPostFrom(t, apigen.PostInput{Text: "Restocked", Kind: new(apigen.PostKindStore), StoreID: &storeID})
+}
+
+func TestUpdatePost_MarksChangedPostAsEdited(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+
+	post := author.updatePost(t, author.createPost(t).ID, apigen.PostInput{Text: "Edited"})
+
+	assert.Equal(t, "Edited", post.Text)
+	assert.NotNil(t, post.EditedAt)
+}
+
+func TestUpdatePost_LeavesUnchangedPostUnmarked(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+	expected := author.createPost(t)
+
+	actual := author.updatePost(t, expected.ID, apigen.PostInput{Text: expected.Text})
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestUpdatePost_DeletesRemovedImage(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+	kept, removed := author.uploadImage(t).URL, author.uploadImage(t).URL
+	post := author.createPostFrom(t, apigen.PostInput{Text: "Hello", Images: []string{removed, kept}})
+
+	post = author.updatePost(t, post.ID, apigen.PostInput{Text: "Hello", Images: []string{kept}})
+
+	assert.Equal(t, []string{kept}, post.Images)
+	assert.Equal(t, http.StatusNotFound, author.get(t, removed).status)
+}
+
+func TestUpdatePost_MovesCountToNewStore(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+	oldStore, newStore := author.createStore(t), author.createStore(t)
+	post := author.createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &oldStore.ID})
+
+	author.updatePost(t, post.ID, apigen.PostInput{Text: "Hello", StoreID: &newStore.ID})
+
+	assert.Equal(t, 0, author.getStore(t, oldStore.ID).PostCount)
+	assert.Equal(t, 1, author.getStore(t, newStore.ID).PostCount)
+}
+
+func TestUpdatePost_KeepsKindAndStoreOfStorePost(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+
+	post := owner.updatePost(t, owner.createStorePost(t, store.ID).ID, apigen.PostInput{Text: "Edited"})
+
+	assert.Equal(t, apigen.PostKindStore, post.Kind)
+	assert.Equal(t, &store.ID, post.StoreID)
+}
+
+func TestUpdatePost_CanKeepDeletedStore(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+	store := author.createStore(t)
+	post := author.createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
+	author.deleteResource(t, buildStorePath(store.ID))
+
+	post = author.updatePost(t, post.ID, apigen.PostInput{Text: "Edited", StoreID: &store.ID})
+
+	assert.Equal(t, &store.ID, post.StoreID)
+}
+
+func TestUpdatePost_RejectsUnknownStore(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+
+	response := author.put(t, buildPostPath(author.createPost(t).ID), object{"text": "Edited", "storeId": uuid.New()})
+
+	assertFieldError(t, response, "storeId", "not_found")
+}
+
+func TestDeletePost_RemovesPostFromFeedAndDetail(t *testing.T) {
+	t.Parallel()
+	author := newTestServer(t).createMember(t)
+	post := author.createPost(t)
+
+	author.deleteResource(t, buildPostPath(post.ID))
+
+	assert.Empty(t, author.listPosts(t, "").Items)
+	assertProblem(t, author.get(t, buildPostPath(post.ID)), http.StatusNotFound, "not_found")
+}
+
+func TestDeletePost_ErasesText(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	author := server.createMember(t)
+
+	author.deleteResource(t, buildPostPath(author.createPost(t).ID))
+
+	assert.Zero(t, server.countRows(t, "posts WHERE text <> '' OR text_key <> ''"))
+}
+
+func TestDeletePost_RemovesImageFiles(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	author := server.createMember(t)
+	post := author.createPostFrom(t, apigen.PostInput{Text: "Hello", Images: []string{author.uploadImage(t).URL}})
+	require.NotEmpty(t, server.listImageFiles(t))
+
+	author.deleteResource(t, buildPostPath(post.ID))
+
+	server.waitForJobs(t)
+	assert.Empty(t, server.listImageFiles(t))
+}

@@ -1,0 +1,84 @@
+package apitest
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"degul.app/server/internal/apigen"
+)
+
+func (c *testClient) updateStore(t *testing.T, storeID uuid.UUID, overrides object) apigen.Store {
+	t.Helper()
+	return decodeBody[apigen.Store](t, c.put(t, buildStorePath(storeID), buildStoreInput(overrides)), http.StatusOK)
+}
+
+func TestUpdateStore_ReplacesAllFields(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStoreWith(t, object{"phone": "02-123-4567"})
+
+	store = owner.updateStore(t, store.ID, object{"name": "Renamed"})
+
+	assert.Equal(t, "Renamed", store.Name)
+	assert.Nil(t, store.Phone)
+}
+
+func TestUpdateStore_DerivesGeohashAndTimeZoneFromNewPosition(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+
+	store := owner.updateStore(t, owner.createStore(t).ID, object{"lat": 35.6984, "lng": 139.7731})
+
+	assert.Equal(t, "xn77h", store.Geohash[:5])
+	assert.Equal(t, "Asia/Tokyo", store.TimeZone)
+}
+
+func TestUpdateStore_UsesFirstImageAsCover(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	first, second := owner.uploadImage(t), owner.uploadImage(t)
+	store := owner.createStoreWith(t, object{"images": []string{first.URL, second.URL}})
+
+	store = owner.updateStore(t, store.ID, object{"images": []string{second.URL, first.URL}})
+
+	assert.Equal(t, &second.ThumbnailURL, store.ThumbnailURL)
+}
+
+func TestDeleteStore_RemovesStoreFromMapAndDetail(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	assert.Empty(t, owner.listStoresInArea(t, hongdaeViewport).Items)
+	assertProblem(t, owner.get(t, buildStorePath(store.ID)), http.StatusNotFound, "not_found")
+}
+
+func TestDeleteStore_LeavesPostsWithStoreIDButNoStore(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+	post := owner.createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	post = owner.getPost(t, post.ID)
+	assert.Equal(t, &store.ID, post.StoreID)
+	assert.Nil(t, post.Store)
+}
+
+func TestDeleteStore_RemovesImageFiles(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner := server.createMember(t)
+	store := owner.createStoreWith(t, object{"images": []string{owner.uploadImage(t).URL}})
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	server.waitForJobs(t)
+	assert.Empty(t, server.listImageFiles(t))
+}

@@ -1,0 +1,52 @@
+package apitest
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"degul.app/server/internal/apigen"
+)
+
+func TestSuspend_IsShownOnlyToMemberAndModerators(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	member, moderator := server.createMember(t), server.createModerator(t)
+
+	moderator.suspendMember(t, member)
+
+	assert.True(t, member.getMe(t).IsSuspended)
+	assert.Equal(t, new(true), moderator.getProfile(t, member).IsSuspended)
+	assert.Nil(t, server.createMember(t).getProfile(t, member).IsSuspended)
+}
+
+func TestSuspend_MarksReportsOfMemberAsActioned(t *testing.T) {
+	t.Parallel()
+	fixture := newContentFixture(t)
+	fixture.member.createReport(t, fixture.getTarget("user"), "harassment")
+
+	fixture.moderator.suspendMember(t, fixture.author)
+
+	assert.Equal(t, apigen.ReportGroupTargetStatusHidden, fixture.moderator.listReportGroups(t, "actioned")[0].TargetStatus)
+}
+
+func TestSuspend_RejectsModerator(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	response := server.createModerator(t).put(t, buildSuspensionPath(server.createModerator(t)), nil)
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}
+
+func TestUnsuspend_AllowsPublishingAgain(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	member, moderator := server.createMember(t), server.createModerator(t)
+	moderator.suspendMember(t, member)
+
+	moderator.deleteResource(t, buildSuspensionPath(member))
+
+	assert.Equal(t, http.StatusCreated, member.post(t, "/posts", object{"text": "Hello"}).status)
+}
