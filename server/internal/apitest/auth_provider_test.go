@@ -139,3 +139,16 @@ func TestDeleteMe_RetriesKakaoRevocationWithoutCredential(t *testing.T) {
 	require.Len(t, verifier.revocations, 1)
 	assert.Equal(t, revocation{subject: "subject"}, <-verifier.revocations)
 }
+
+func TestDeleteMe_KeepsKakaoLinkOfNewAccountWhenRevocationIsDelayed(t *testing.T) {
+	t.Parallel()
+	verifier, proxy := &stubVerifier{}, &redisProxy{}
+	server := newTestServer(t, withVerifier(verifier), withRedisProxy(t, proxy))
+	server.signIn(t, "subject").deleteAccount(t, nil)
+	server.signIn(t, "subject")
+
+	proxy.isEnabled.Store(true)
+
+	server.waitForJobs(t)
+	assert.Empty(t, verifier.revocations)
+}

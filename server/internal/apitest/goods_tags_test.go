@@ -68,7 +68,7 @@ func TestAddGoodsTag_RejectsInvalidLabel(t *testing.T) {
 	t.Parallel()
 	_, store, member := newStoreScenario(t)
 
-	for label, expectedCode := range map[string]apigen.FieldErrorCode{"# ": "required", strings.Repeat("곰", 21): "too_long"} {
+	for label, expectedCode := range map[string]apigen.FieldErrorCode{"#": "required", strings.Repeat("곰", 21): "too_long"} {
 		assertFieldError(t, member.sendGoodsTag(t, store.ID, label), "label", expectedCode)
 	}
 }

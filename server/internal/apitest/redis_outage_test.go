@@ -115,6 +115,7 @@ func TestJobs_AreEnqueuedAgainWhenRedisHasLostThem(t *testing.T) {
 	t.Parallel()
 	var proxy redisProxy
 	server, post, author := newPostScenario(t, withRedisProxy(t, &proxy))
+	// The job is then marked as enqueued although Redis does not have it.
 	server.execSQL(t, "ALTER TABLE outbox ALTER enqueued_at SET DEFAULT now()")
 	server.createMember(t).createComment(t, post.ID, "Hello")
 	proxy.isEnabled.Store(true)

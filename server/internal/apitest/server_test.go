@@ -118,8 +118,8 @@ func (s *testServer) start(t *testing.T, listener net.Listener) {
 	go func() { serveResult <- s.Serve(ctx, listener) }()
 	s.stop = sync.OnceFunc(func() {
 		cancel()
+		defer s.Close()
 		assert.NoError(t, <-serveResult)
-		s.Close()
 	})
 	t.Cleanup(s.stop)
 }

@@ -41,6 +41,20 @@ func (s *Service) RevokeLink(ctx context.Context, link Link, credential *Credent
 	return verifier.RevokeLink(ctx, link.Subject, credential)
 }
 
+// RevokeUnusedLink is RevokeLink without a credential. It does nothing if a user has link, which
+// happens when someone signs up again before a delayed revocation runs.
+func (s *Service) RevokeUnusedLink(ctx context.Context, link Link) error {
+	var isInUse bool
+	err := s.Pool.QueryRow(ctx, `
+		SELECT EXISTS (SELECT FROM users WHERE provider = $1 AND provider_sub = $2)`,
+		link.Provider, link.Subject,
+	).Scan(&isInUse)
+	if err != nil || isInUse {
+		return err
+	}
+	return s.RevokeLink(ctx, link, nil)
+}
+
 // verifyIdentity consumes the nonce that the provider signed, so that credential cannot be replayed.
 func (s *Service) verifyIdentity(
 	ctx context.Context, provider accounts.Provider, credential Credential,
