@@ -29,11 +29,6 @@ const indexedStoresSQL = `
 	ORDER BY name_key LIKE ALL(@patterns) DESC, created_at DESC, id DESC
 	LIMIT @row_limit`
 
-const newestStoresSQL = `
-		AND (created_at, id) < (@cursor_time, @cursor_id)
-	ORDER BY created_at DESC, id DESC
-	LIMIT @row_limit`
-
 // SearchStores returns the visible stores that have every term of queryText in their name, address,
 // tags or goods tags: name matches first, then newest first.
 func (s *Service) SearchStores(
@@ -49,12 +44,12 @@ func (s *Service) SearchStores(
 	}
 	searchIndex := func(tx pgx.Tx) error {
 		if len(query.terms) == 0 {
-			return selectStores(tx, newestStoresSQL)
+			return selectStores(tx, stores.NewestPageSQL)
 		}
 		return selectStores(tx, indexedStoresSQL)
 	}
 	searchPrefix := func(tx pgx.Tx) error {
-		return selectStores(tx, " AND "+buildPrefixSQL("name_key")+newestStoresSQL)
+		return selectStores(tx, " AND "+buildPrefixSQL("name_key")+stores.NewestPageSQL)
 	}
 
 	isLimited, err := s.runWithFallback(ctx, searchIndex, searchPrefix)

@@ -19,6 +19,12 @@ const summaryColumnsSQL = `
 	stores.address, stores.tags, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
 	` + openStateColumnsSQL
 
+// NewestPageSQL ends the clauses of SelectSummaries for a page in the order of BuildCursor.
+const NewestPageSQL = `
+		AND (created_at, id) < (@cursor_time, @cursor_id)
+	ORDER BY created_at DESC, id DESC
+	LIMIT @row_limit`
+
 func (s *Summary) listScanTargets() []any {
 	return []any{
 		&s.ID, &s.Name, &s.Categories, &s.CoverImageID, &s.Lat, &s.Lng,
@@ -61,11 +67,7 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 func (s *Service) ListStoresByOwner(
 	ctx context.Context, viewer access.Viewer, ownerID uuid.UUID, page pagination.Request,
 ) (pagination.Page[Summary], error) {
-	rows, err := s.SelectSummaries(ctx, s.Pool, `
-			AND owner_id = @owner_id
-			AND (created_at, id) < (@cursor_time, @cursor_id)
-		ORDER BY created_at DESC, id DESC
-		LIMIT @row_limit`,
+	rows, err := s.SelectSummaries(ctx, s.Pool, " AND owner_id = @owner_id"+NewestPageSQL,
 		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"owner_id": ownerID})))
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
