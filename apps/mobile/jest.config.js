@@ -19,7 +19,11 @@ module.exports = {
   roots: ['src'],
   resolver: './tests/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['./tests/mockLibraries.ts', './tests/resetApp.ts'],
+  setupFilesAfterEnv: [
+    './tests/mockLibraries.ts',
+    './tests/resetApp.ts',
+    './tests/failOnConsoleError.ts',
+  ],
   transformIgnorePatterns: [
     `node_modules/(?!${untranspiledPackages.join('|')})`,
     'node_modules/react-native-reanimated/plugin',

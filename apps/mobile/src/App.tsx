@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
 import { RealtimeProvider } from './api/realtime/RealtimeProvider';
+import { closeOverlays } from './components/overlays/closeOverlays';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { ServicesContext } from './services/context';
@@ -19,6 +20,11 @@ interface AppProps {
   services: Services;
   /** The screens to start on, in place of the Feed. */
   initialState?: InitialState;
+}
+
+function discardCrashedState(): void {
+  closeOverlays();
+  queryClient.clear();
 }
 
 export function App({ services, initialState }: AppProps): ReactNode {
@@ -34,7 +40,7 @@ export function App({ services, initialState }: AppProps): ReactNode {
           <ErrorBoundary
             FallbackComponent={CrashScreen}
             onError={(error) => services.crashReporter.reportError(error)}
-            onReset={() => queryClient.clear()}
+            onReset={discardCrashedState}
           >
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>

@@ -10,7 +10,7 @@ import {
 import type { PagedQuery } from '../lib/queryState';
 import { normalizeText } from '../lib/text';
 import { updateCachedPages } from './pages';
-import { postKeys } from './postCache';
+import { fetchPost, postKeys } from './postCache';
 import { invalidateQueries, persistedQueryOptions } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -40,7 +40,7 @@ export async function publishComment(
     body,
     headers: { 'Idempotency-Key': idempotencyKey },
   });
-  invalidateQueries(commentKeys.list(postId), postKeys.detail(postId));
+  refreshThread(postId);
 
   // After a lost response, a retry returns the first attempt, and the text may have changed since.
   return comment.text === normalizeText(body.text) ? comment : editComment(comment, body.text);
@@ -57,5 +57,11 @@ export async function editComment({ id, postId }: Comment, text: string): Promis
 
 export async function removeComment({ id, postId }: Comment): Promise<void> {
   await deleteComment({ path: { id } });
-  invalidateQueries(commentKeys.list(postId), postKeys.detail(postId));
+  refreshThread(postId);
+}
+
+function refreshThread(postId: string): void {
+  invalidateQueries(commentKeys.list(postId));
+  // The lists need the new count even if Post Detail has been closed.
+  fetchPost(postId).catch(() => invalidateQueries(postKeys.all));
 }

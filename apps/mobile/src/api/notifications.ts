@@ -39,5 +39,5 @@ export function useLiveUnreadCount(userId: string): number {
 /** On failure the notifications stay unread, which needs no message. */
 export async function markReadUntil(until: number): Promise<void> {
   await markNotificationsRead({ body: { until }, throwOnError: false });
-  invalidateQueries(notificationKeys.unreadCount);
+  invalidateQueries(notificationKeys.all);
 }

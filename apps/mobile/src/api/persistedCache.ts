@@ -8,7 +8,6 @@ import {
 
 import { getSession } from '../auth/session';
 import type { KeyValueStorage } from '../services/types';
-import { isNotFoundError } from './errors';
 import { keepFirstPages } from './pages';
 import { postKeys } from './postCache';
 import { persistedQueryOptions, queryClient } from './queryClient';
@@ -30,7 +29,7 @@ function getCacheOwner(): string {
 }
 
 function shouldSaveQuery({ meta, state }: Query): boolean {
-  return meta?.isPersisted === true && state.data !== undefined && !isNotFoundError(state.error);
+  return meta?.isPersisted === true && state.data !== undefined;
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {

@@ -1,6 +1,7 @@
 import { type Place, reverseGeocode, suggestPlaces } from '@degul/api-client';
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -24,10 +25,20 @@ export function usePlaceSuggestionsQuery(
   });
 }
 
+async function fetchAddress({ lat, lng }: Coordinate): Promise<string> {
+  return (await reverseGeocode({ query: { lat, lng } })).data.address;
+}
+
+export function useAddressQuery(coordinate: Coordinate | undefined): UseQueryResult<string> {
+  return useQuery({
+    queryKey: ['address', coordinate?.lat, coordinate?.lng],
+    queryFn: coordinate ? () => fetchAddress(coordinate) : skipToken,
+  });
+}
+
 /** A mutation, because a lookup follows one movement of the pin and only the latest one reports. */
 export function useAddressLookupMutation(): UseMutationResult<string, Error, Coordinate> {
   return useMutation({
-    mutationFn: async ({ lat, lng }) =>
-      (await reverseGeocode({ query: { lat, lng } })).data.address,
+    mutationFn: fetchAddress,
   });
 }

@@ -1,6 +1,7 @@
-import type { ListPostsData, Post } from '@degul/api-client';
+import { getPost, type ListPostsData, type Post } from '@degul/api-client';
 
-import { updateCachedPages, updateCachedQueries } from './pages';
+import { isNotFoundError } from './errors';
+import { removeCachedItems, updateCachedPages, updateCachedQueries } from './pages';
 import { queryClient } from './queryClient';
 
 export type PostFilter = Pick<NonNullable<ListPostsData['query']>, 'storeId' | 'authorId' | 'kind'>;
@@ -25,4 +26,18 @@ export function updateCachedPost(postId: string, update: (post: Post) => Post): 
 /** Restarts the requests in progress, whose responses could predate a write. */
 export function restartPostRequests(): void {
   void queryClient.refetchQueries({ queryKey: postKeys.all, fetchStatus: 'fetching' });
+}
+
+/** Loads a post and brings every cached copy up to date. */
+export async function fetchPost(postId: string, signal?: AbortSignal): Promise<Post> {
+  try {
+    const { data: post } = await getPost({ path: { id: postId }, signal });
+    updateCachedPost(postId, () => post);
+    return post;
+  } catch (error) {
+    if (isNotFoundError(error)) {
+      removeCachedItems<Post>(postKeys.lists, (post) => post.id === postId);
+    }
+    throw error;
+  }
 }

@@ -1,7 +1,6 @@
 import {
   createPost,
   deletePost,
-  getPost,
   listPosts,
   type Post,
   type PostInput,
@@ -13,10 +12,15 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PagedQuery } from '../lib/queryState';
 import { normalizeText } from '../lib/text';
 import { commentKeys } from './comments';
-import { isNotFoundError } from './errors';
 import { getPendingLike } from './likes';
 import { findCachedItem, removeCachedItems, updateCachedPages } from './pages';
-import { type PostFilter, postKeys, restartPostRequests, updateCachedPost } from './postCache';
+import {
+  fetchPost,
+  type PostFilter,
+  postKeys,
+  restartPostRequests,
+  updateCachedPost,
+} from './postCache';
 import { profileKeys } from './profiles';
 import { invalidateQueries, persistedQueryOptions } from './queryClient';
 import { refetchForMessage, useChannel } from './realtime/useChannel';
@@ -41,19 +45,6 @@ export function usePostQuery(postId: string): UseQueryResult<Post> {
     initialData: () => findCachedItem<Post>(postKeys.lists, postId),
     initialDataUpdatedAt: 0,
   });
-}
-
-async function fetchPost(postId: string, signal: AbortSignal): Promise<Post> {
-  try {
-    const { data: post } = await getPost({ path: { id: postId }, signal });
-    updateCachedPost(postId, () => post);
-    return post;
-  } catch (error) {
-    if (isNotFoundError(error)) {
-      removeCachedItems<Post>(postKeys.lists, (post) => post.id === postId);
-    }
-    throw error;
-  }
 }
 
 export function usePostChannel(postId: string): void {

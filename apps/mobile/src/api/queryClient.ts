@@ -1,8 +1,12 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { isTransientError } from './errors';
+import { isNotFoundError, isTransientError } from './errors';
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // Content that has gone must not reappear behind a later network error.
+    onError: (error, query) => isNotFoundError(error) && query.setState({ data: undefined }),
+  }),
   defaultOptions: {
     queries: {
       staleTime: 30_000,

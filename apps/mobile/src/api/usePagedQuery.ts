@@ -12,6 +12,13 @@ interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryO
   staleTime?: number;
 }
 
+const maxAutoRefetchPageCount = 3;
+
+/** A refetch requests every loaded page, so a long list waits for a pull to refresh. */
+function isShortList(data: InfiniteData<unknown> | undefined): boolean {
+  return (data?.pages.length ?? 0) <= maxAutoRefetchPageCount;
+}
+
 /** Loads a cursor-paginated list and flattens its pages. */
 export function usePagedQuery<ResponsePage extends Page<Identified>>({
   queryKey,
@@ -27,9 +34,19 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     queryFn: async ({ pageParam, signal }) =>
       (await fetchPage(pageParam || undefined, signal)).data,
     getNextPageParam: (page) => page.nextCursor,
+    refetchOnWindowFocus: ({ state }) => isShortList(state.data),
+    refetchOnReconnect: ({ state }) => isShortList(state.data),
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages && flattenPages(pages), [pages]);
+
+  /** Repeats the request if a refetch of the loaded pages took its place. */
+  async function fetchNextPage(): Promise<void> {
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    if (result.isSuccess && result.hasNextPage && result.data.pages.length === pages?.length) {
+      await fetchNextPage();
+    }
+  }
 
   /** Restores the other pages on failure, so that what was loaded stays readable. */
   async function refresh(): Promise<boolean> {
@@ -49,7 +66,7 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     isPaused: query.isPaused,
     hasNextPage: query.hasNextPage,
     isNextPageError: query.isFetchNextPageError,
-    fetchNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
+    fetchNextPage: () => void fetchNextPage(),
     refetch: query.refetch,
     refresh,
   };

@@ -25,13 +25,21 @@ export function updateSessionUser(user: User): void {
   }
 }
 
-/** Calls `listener` whenever a session ends. Returns the unsubscribe function. */
+/** Calls `listener` whenever a member's session ends. Returns the unsubscribe function. */
 export function subscribeToSignOut(listener: () => void): () => void {
   return useSession.subscribe((current, previous) => {
-    if (previous.session && !current.session) {
+    if (isMember(previous.session?.user) && !current.session) {
       listener();
     }
   });
+}
+
+/** Drops the session of a user who left sign-up before choosing a nickname. */
+export function discardIncompleteSession(): void {
+  const session = getSession();
+  if (session && !isMember(session.user)) {
+    setSession(null);
+  }
 }
 
 export function isMember(user: User | undefined): user is Member {

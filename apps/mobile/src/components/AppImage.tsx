@@ -1,9 +1,13 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, use, useMemo, useState } from 'react';
 
+import { useIsOnline } from '../lib/useIsOnline';
 import { ImageCredentialsContext } from './imageCredentials';
 
-interface AppImageProps extends Pick<ImageProps, 'alt' | 'contentFit' | 'style'> {
+interface AppImageProps extends Pick<
+  ImageProps,
+  'alt' | 'contentFit' | 'placeholder' | 'placeholderContentFit' | 'style'
+> {
   uri: string;
 }
 
@@ -13,6 +17,7 @@ interface AppImageProps extends Pick<ImageProps, 'alt' | 'contentFit' | 'style'>
  */
 export function AppImage({ uri, ...imageProps }: AppImageProps): ReactNode {
   const credentials = use(ImageCredentialsContext);
+  const isOnline = useIsOnline();
   const [failedUri, setFailedUri] = useState<string>();
 
   const accessToken =
@@ -26,6 +31,8 @@ export function AppImage({ uri, ...imageProps }: AppImageProps): ReactNode {
 
   return (
     <Image
+      // Each change of the key is another attempt: with the token, and after a reconnection.
+      key={failedUri === uri ? `retry:${isOnline}` : undefined}
       source={source}
       recyclingKey={uri}
       cachePolicy={accessToken ? 'none' : 'disk'}

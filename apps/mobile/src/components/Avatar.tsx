@@ -16,6 +16,7 @@ export function Avatar({ uri, size = 44, fallbackIcon = 'person' }: AvatarProps)
       uri={uri}
       fallbackIcon={fallbackIcon}
       iconSize={size / 2}
+      iconColor="textSecondary"
       style={{ width: size, height: size, borderRadius: radii.pill }}
     />
   );

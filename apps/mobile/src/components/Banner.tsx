@@ -6,6 +6,7 @@ import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -16,11 +17,12 @@ interface BannerProps {
 
 export function Banner({ icon, text, hint, style }: BannerProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(text);
 
   return (
-    <Row aria-live="polite" style={[styles.banner, style]}>
+    <Row style={[styles.banner, style]}>
       <Icon name={icon} color="accentText" />
-      <Row wrap justify="space-between" style={styles.texts}>
+      <Row wrap justify="space-between" rowGap={0} style={styles.texts}>
         <AppText weight="bold" color="accentText">
           {text}
         </AppText>
@@ -42,5 +44,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.accentTint,
   },
-  texts: { flex: 1, rowGap: 0 },
+  texts: { flex: 1 },
 }));

@@ -65,7 +65,6 @@ const useStyles = createStyles(({ colors }) => ({
   target: { flexShrink: 1, maxWidth: '100%' },
   chip: {
     minHeight: sizes.chip,
-    gap: 6,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

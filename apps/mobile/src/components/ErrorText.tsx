@@ -1,21 +1,14 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
-  if (!message) {
-    return null;
-  }
-  return (
+  return message ? (
     <AppText role="alert" variant="caption" color="dangerText">
       {message}
     </AppText>
-  );
+  ) : null;
 }

@@ -12,7 +12,10 @@ import { showToast } from './overlays/toast';
 import { PagedListFooter } from './PagedListFooter';
 import { QueryFallback } from './QueryFallback';
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'getItemType'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onScroll' | 'getItemType' | 'progressViewOffset'
+> {
   ref?: RefObject<FlashListRef<Item> | null>;
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
@@ -77,6 +80,7 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={() => void handleRefresh()}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={{
         minHeight: minContentHeight,
         paddingBottom: insets.bottom + bottomClearance,

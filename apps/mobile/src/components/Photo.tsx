@@ -1,3 +1,4 @@
+import type { ColorName } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -12,6 +13,7 @@ interface PhotoProps {
   /** Shown while the image is absent, loading or unavailable. */
   fallbackIcon?: IconName;
   iconSize?: number;
+  iconColor?: ColorName;
 }
 
 export function Photo({
@@ -19,12 +21,13 @@ export function Photo({
   style,
   fallbackIcon = 'image-outline',
   iconSize = 28,
+  iconColor = 'borderStrong',
 }: PhotoProps): ReactNode {
   const styles = useStyles();
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Icon name={fallbackIcon} size={iconSize} color="borderStrong" />
+      <Icon name={fallbackIcon} size={iconSize} color={iconColor} />
       {uri !== undefined && <AppImage uri={uri} style={StyleSheet.absoluteFill} />}
     </View>
   );

@@ -4,6 +4,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
+  /** The gap between wrapped lines, where it differs from `gap`. */
+  rowGap?: number;
   justify?: ViewStyle['justifyContent'];
   align?: ViewStyle['alignItems'];
   wrap?: boolean;
@@ -11,13 +13,19 @@ interface RowProps extends ViewProps {
 
 export function Row({
   gap = 'sm',
+  rowGap,
   justify,
   align = 'center',
   wrap,
   style,
   ...viewProps
 }: RowProps): ReactNode {
-  const layout = { gap: spacing[gap], justifyContent: justify, alignItems: align };
+  const layout = {
+    columnGap: spacing[gap],
+    rowGap: rowGap ?? spacing[gap],
+    justifyContent: justify,
+    alignItems: align,
+  };
 
   return <View style={[styles.row, wrap && styles.wrap, layout, style]} {...viewProps} />;
 }

@@ -23,6 +23,7 @@ export function ScrollContent({
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + bottomClearance }]}
     >
       {children}

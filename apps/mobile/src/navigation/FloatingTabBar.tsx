@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { Fade } from '../components/Fade';
 import { Icon } from '../components/Icon';
-import { tabBarMargin } from '../components/tabBarMetrics';
+import { tabBarClearance, tabBarMargin } from '../components/tabBarMetrics';
 import { Touchable } from '../components/Touchable';
 import { createStyles } from '../theme/createStyles';
 
@@ -17,39 +18,42 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + tabBarMargin }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof typeof tabIcons;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'textSecondary';
+    <>
+      <Fade edge="bottom" height={insets.bottom + tabBarClearance} color="background" />
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + tabBarMargin }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof tabIcons;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primaryText' : 'textSecondary';
 
-        function handlePress(): void {
-          // useScrollToTop listens for this event.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name, route.params);
-        }
+          function handlePress(): void {
+            // useScrollToTop listens for this event.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(name, route.params);
+          }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            label={t(`tabs.${name}`)}
-            onPress={handlePress}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon
-              name={isSelected ? tabIcons[name] : `${tabIcons[name]}-outline`}
-              size={22}
-              color={color}
-            />
-            <AppText variant="small" color={color} numberOfLines={1}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              label={t(`tabs.${name}`)}
+              onPress={handlePress}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon
+                name={isSelected ? tabIcons[name] : `${tabIcons[name]}-outline`}
+                size={22}
+                color={color}
+              />
+              <AppText variant="small" color={color} numberOfLines={1}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -30,8 +30,8 @@ const tabs = createBottomTabNavigator({
   screens: { Feed: FeedScreen, Map: MapScreen, Search: SearchScreen, Me: MeScreen },
 });
 
-// A native modal would cover the sheets and toasts, so a form is a card that slides up.
-const formOptions = { animation: 'slide_from_bottom' } as const;
+// A native modal would cover the sheets and toasts, so a form is a card. Fading in suits reduced motion too.
+const formOptions = { animation: 'fade_from_bottom' } as const;
 
 export const rootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
 import { buildPage, buildPost, buildStore, currentUser } from '../../tests/fixtures';
-import { findButton, getButton, queryButton } from '../../tests/queries';
+import { findButton, getButton, pressButtons, queryButton } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
 
 const emojiSequence = '\u{1F469}\u200D\u{1F4BB}';
@@ -163,4 +163,44 @@ it('clears the draft after posting', async () => {
   await restartApp();
 
   expect(screen.getByLabelText('Post text')).toHaveDisplayValue('');
+});
+
+describe('when the screen is closed during the request', () => {
+  async function submitAndClose() {
+    const response = createPendingResponse();
+    mockRoute('POST /posts', response);
+    const { user } = await composePost('Hello');
+    await pressButtons(user, 'Post', 'Close');
+    return { user, response };
+  }
+
+  it('keeps text that was typed since', async () => {
+    const { user, response } = await submitAndClose();
+    await pressButtons(user, 'New post');
+    await user.paste(screen.getByLabelText('Post text'), 'Next post');
+
+    await act(async () => response.resolve(buildPost({ text: 'Hello' })));
+
+    await screen.findByText('Posted');
+    expect(screen.getByLabelText('Post text')).toHaveDisplayValue('Next post');
+  });
+
+  it('reports a failure', async () => {
+    const { response } = await submitAndClose();
+
+    await act(async () => response.resolve(buildProblem(500, 'internal')));
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible();
+  });
+});
+
+it('does not tag the draft when it is opened from a store and closed unchanged', async () => {
+  const { user } = await renderScreen('Compose', {
+    viewer: currentUser,
+    params: { kind: 'feed', store: buildStore() },
+  });
+
+  await pressButtons(user, 'Close', 'New post');
+
+  expect(getButton('Tag a store')).toBeVisible();
 });

@@ -1,14 +1,18 @@
 import type { PostKind } from '@degul/api-client';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../components/overlays/toast';
-import { type TaggedStore, updatePostDraft, usePostDrafts } from '../features/compose/postDrafts';
+import {
+  emptyContent,
+  type PostContent,
+  type TaggedStore,
+  updatePostDraft,
+  usePostDrafts,
+} from '../features/compose/postDrafts';
 import { PostEditor } from '../features/compose/PostEditor';
 import { publishDraft } from '../features/compose/publishDraft';
-
-const emptyDraft = { text: '', images: [], store: null, idempotencyKey: '' };
 
 /** The parameters are present when the post is started from a store's page. */
 export function ComposeScreen({
@@ -18,20 +22,25 @@ export function ComposeScreen({
   const navigation = useNavigation();
   const { store: initialStore, kind = 'feed' } = route.params ?? {};
   const draftKey = kind === 'store' && initialStore ? initialStore.id : 'feed';
-  const draft = usePostDrafts((drafts) => drafts[draftKey] ?? emptyDraft);
+  // The store enters the saved draft only with the first change.
+  const [unsavedContent, setUnsavedContent] = useState(initialStore && { store: initialStore });
+  const content = {
+    ...usePostDrafts((drafts) => drafts[draftKey] ?? emptyContent),
+    ...unsavedContent,
+  };
 
-  useLayoutEffect(() => {
-    if (initialStore) {
-      updatePostDraft(draftKey, { store: initialStore });
-    }
-  }, [draftKey, initialStore]);
+  function handleChange(changes: Partial<PostContent>): void {
+    updatePostDraft(draftKey, { ...unsavedContent, ...changes });
+    setUnsavedContent(undefined);
+  }
 
   async function handleSubmit(images: string[]): Promise<void> {
-    const post = await publishDraft(
-      draftKey,
-      { text: draft.text, kind, storeId: draft.store?.id, images },
-      draft.idempotencyKey,
-    );
+    const post = await publishDraft(draftKey, {
+      text: content.text,
+      kind,
+      storeId: content.store?.id,
+      images,
+    });
     showToast(t('compose.posted'));
 
     if (!navigation.isFocused()) {
@@ -52,10 +61,10 @@ export function ComposeScreen({
     <PostEditor
       title={t('compose.newPost')}
       submitLabel={t('compose.submit')}
-      content={draft}
+      content={content}
       isStorePost={kind === 'store'}
-      isDraftSaved={draft.text !== '' || draft.images.length > 0}
-      onChange={(changes) => updatePostDraft(draftKey, changes)}
+      isDraftSaved={content.text !== '' || content.images.length > 0}
+      onChange={handleChange}
       onSubmit={handleSubmit}
     />
   );

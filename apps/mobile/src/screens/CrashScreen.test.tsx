@@ -10,8 +10,6 @@ beforeEach(() => {
   mockRoute('GET /posts', buildPage([buildPost({ images: undefined })]));
 });
 
-afterEach(() => console.error.mockRestore());
-
 it('reports a rendering error', async () => {
   const { services } = await renderScreen('Feed');
 

@@ -1,13 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { mockRoute } from '../../tests/fakeApi';
 import { receiveMessage } from '../../tests/fakeSocket';
 import { buildPage, currentUser, otherAuthor } from '../../tests/fixtures';
 import { findButton, findRequest } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
+import { invalidateAllQueries } from '../api/queryClient';
 
-function openInbox(overrides) {
-  const notification = {
+function buildNotification(overrides) {
+  return {
     id: 'notification-1',
     type: 'like',
     actor: otherAuthor,
@@ -17,7 +18,10 @@ function openInbox(overrides) {
     createdAt: 1000,
     ...overrides,
   };
-  mockRoute('GET /notifications', buildPage([notification]));
+}
+
+function openInbox(overrides) {
+  mockRoute('GET /notifications', buildPage([buildNotification(overrides)]));
   return renderScreen('Inbox', { viewer: currentUser });
 }
 
@@ -31,6 +35,16 @@ it('marks what it shows as read', async () => {
   await openInbox();
 
   expect((await findRequest('POST /notifications/read')).body).toEqual({ until: 1000 });
+});
+
+it('keeps the unread marks while it is open', async () => {
+  await openInbox();
+  await findRequest('POST /notifications/read');
+  mockRoute('GET /notifications', buildPage([buildNotification({ actorCount: 2, isRead: true })]));
+
+  await act(async () => invalidateAllQueries());
+
+  expect(await screen.findByRole('link', { name: /^Unread, bori_bear and 1 other/ })).toBeVisible();
 });
 
 it('updates the bell on inbox:update', async () => {

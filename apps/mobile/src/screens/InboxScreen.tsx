@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { markReadUntil, useNotificationsQuery } from '../api/notifications';
@@ -15,9 +15,16 @@ export function InboxScreen(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const notificationsQuery = useNotificationsQuery();
-  const newestUnreadTime = notificationsQuery.items?.find(
-    (notification) => !notification.isRead,
-  )?.createdAt;
+  const unreadItems =
+    notificationsQuery.items?.filter((notification) => !notification.isRead) ?? [];
+  const newestUnreadTime = unreadItems[0]?.createdAt;
+
+  // What was unread during this visit keeps its mark after the server has recorded it as read.
+  const [markedIds, setMarkedIds] = useState<string[]>([]);
+  const unmarkedIds = unreadItems.map(({ id }) => id).filter((id) => !markedIds.includes(id));
+  if (unmarkedIds.length > 0) {
+    setMarkedIds([...markedIds, ...unmarkedIds]);
+  }
 
   useEffect(() => {
     if (isFocused && newestUnreadTime !== undefined) {
@@ -37,7 +44,12 @@ export function InboxScreen(): ReactNode {
       <StackHeader title={t('inbox.title')} />
       <PagedList
         query={notificationsQuery}
-        renderItem={(notification) => <NotificationRow notification={notification} />}
+        renderItem={(notification) => (
+          <NotificationRow
+            notification={notification}
+            isUnread={markedIds.includes(notification.id)}
+          />
+        )}
         emptyState={
           <EmptyState
             title={t('inbox.emptyTitle')}

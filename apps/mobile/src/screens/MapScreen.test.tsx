@@ -84,6 +84,15 @@ it('searches the panned area on request', async () => {
   await waitFor(() => expect(getLastQuery().bbox).toMatch(/^129\./));
 });
 
+it('applies a new filter to the panned area', async () => {
+  const { user } = await renderScreen('Map');
+  panMap(busan);
+
+  await user.press(screen.getByRole('checkbox', { name: 'Figures' }));
+
+  await waitFor(() => expect(getLastQuery().bbox).toMatch(/^129\./));
+});
+
 it('ignores a slow response for an earlier filter', async () => {
   const slowResponse = createPendingResponse();
   mockRoute('GET /stores', ({ query }) =>

@@ -49,7 +49,7 @@ export function MapScreen({
     searchArea,
     moveCamera,
     handleViewportChange,
-  } = useMapViewport();
+  } = useMapViewport(JSON.stringify(filter));
   const { center } = searchedArea ?? initialCamera;
   const areaQuery = useStoreAreaQuery(searchedArea?.bounds, filter);
   const markers = useStoreMarkers(areaQuery.data?.items, zoom ?? initialCamera.zoom, moveCamera);

@@ -75,6 +75,18 @@ describe('sign-out', () => {
     expect(storedValues.join()).not.toMatch(/private|refresh-1/);
   });
 
+  it('empties the search box', async () => {
+    const { user } = await renderScreen('Search', { viewer: currentUser });
+    await user.paste(screen.getByRole('searchbox'), 'private');
+    await screen.findByText('No matches for ‘private’');
+
+    await user.press(screen.getByRole('tab', { name: 'Me' }));
+    await pressButtons(user, 'Sign out', 'Sign out');
+    await user.press(screen.getByRole('tab', { name: 'Search' }));
+
+    expect(await screen.findByText('Recently added stores')).toBeVisible();
+  });
+
   it('discards posts that were restored from storage', async () => {
     mockRoute('GET /posts', buildPage([buildPost({ text: 'Hidden post' })]));
     const { user, services, restartApp } = await renderScreen('Feed', { viewer: currentUser });

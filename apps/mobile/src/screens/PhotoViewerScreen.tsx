@@ -14,8 +14,12 @@ import { createStyles } from '../theme/createStyles';
 
 export function PhotoViewerScreen({
   route,
-}: StaticScreenProps<{ uris: string[]; initialIndex: number }>): ReactNode {
-  const { uris, initialIndex } = route.params;
+}: StaticScreenProps<{
+  uris: string[];
+  thumbnailUris?: string[];
+  initialIndex: number;
+}>): ReactNode {
+  const { uris, thumbnailUris, initialIndex } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -36,6 +40,8 @@ export function PhotoViewerScreen({
             uri={uri}
             alt={t('photos.position', { position: index + 1, total: uris.length })}
             contentFit="contain"
+            placeholder={thumbnailUris?.[index]}
+            placeholderContentFit="contain"
             style={{ width, height }}
           />
         )}

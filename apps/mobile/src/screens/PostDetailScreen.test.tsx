@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
+import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
 import { receiveMessage } from '../../tests/fakeSocket';
 import { buildComment, buildPage, buildPost, currentUser, ownContent } from '../../tests/fixtures';
 import { findButton, findRequest, getButton, pressButtons, queryButton } from '../../tests/queries';
@@ -117,4 +117,18 @@ it('refetches the comments after a reconnection', async () => {
   await receiveMessage(services, { type: 'joined', channel: 'post:post-1' });
 
   expect(await screen.findByText('Which machine?')).toBeVisible();
+});
+
+it('does not show a removed post again after a later failure', async () => {
+  const update = { type: 'post:update', channel: 'post:post-1' };
+  const { services } = await openPost();
+  mockRoute('GET /posts/post-1', buildProblem(404, 'not_found'));
+  await receiveMessage(services, update);
+  await screen.findByText('This post is gone');
+
+  mockRoute('GET /posts/post-1', buildProblem(503, 'unavailable'));
+  await receiveMessage(services, update);
+
+  expect(await findButton('Retry')).toBeVisible();
+  expect(screen.queryByText('Got the rare one!')).toBeNull();
 });

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { getErrorMessage, getFieldErrorMessage, getProblem } from '../api/errors';
+import { getErrorMessage, getFieldErrorMessage, getProblem, isTransientError } from '../api/errors';
 import { editStore, registerStore } from '../api/stores';
 import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
@@ -65,7 +65,7 @@ export function StoreFormScreen({
       );
     },
     onError: (error) => {
-      setIsRetry(true);
+      setIsRetry(isRetry || isTransientError(error));
       for (const fieldError of getProblem(error)?.errors ?? []) {
         form.setError(
           fieldNames.find((name) => name === fieldError.field) ?? 'root',
@@ -76,24 +76,21 @@ export function StoreFormScreen({
     },
   });
 
-  // The field itself may be scrolled out of view.
-  const firstFieldError = fieldNames.map((name) => errors[name]?.message).find(Boolean);
+  const submissionMessage = submission.error ? getErrorMessage(submission.error) : undefined;
+  const hasFieldError = fieldNames.some((name) => errors[name]);
   return (
     <Screen avoidsKeyboard={false}>
       <StackHeader isForm title={t(store ? 'storeForm.editTitle' : 'storeForm.registerTitle')} />
       <KeyboardAwareScrollView
         bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.fields}
       >
-        <StoreFields form={form} uploads={uploads} storeId={store?.id} />
+        <StoreFields form={form} uploads={uploads} store={store} />
       </KeyboardAwareScrollView>
       <BottomBar>
-        <ErrorText
-          message={
-            firstFieldError ?? (submission.error ? getErrorMessage(submission.error) : undefined)
-          }
-        />
+        <ErrorText message={hasFieldError ? t('storeForm.checkFields') : submissionMessage} />
         <Button
           label={t('storeForm.submit')}
           disabled={!isOnline || uploads.isPicking}

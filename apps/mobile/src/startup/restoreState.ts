@@ -1,5 +1,5 @@
 import { restoreCache } from '../api/persistedCache';
-import { useSession } from '../auth/session';
+import { discardIncompleteSession, useSession } from '../auth/session';
 import { reconcileDraftImages } from '../features/compose/postDrafts';
 import type { Services } from '../services/types';
 import { accountStates, deviceStates } from './persistedStates';
@@ -13,6 +13,7 @@ export async function restoreState({
     useSession.restoreState(secureStorage),
     ...[...deviceStates, ...accountStates].map((state) => state.restoreState(keyValueStorage)),
   ]);
+  discardIncompleteSession();
   reconcileDraftImages(imageFiles);
   await restoreCache(keyValueStorage);
 }

@@ -9,11 +9,13 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row } from '../Row';
+import { useAnnouncement } from '../useAnnouncement';
 import { closeDialog, type DialogOptions } from './dialogState';
 
 export function Dialog({ title, message, confirmLabel, onConfirm }: DialogOptions): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(title);
   useBackButton(true, closeDialog);
 
   function handleConfirm(): void {
@@ -22,7 +24,7 @@ export function Dialog({ title, message, confirmLabel, onConfirm }: DialogOption
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]} onAccessibilityEscape={closeDialog}>
       <Pressable aria-hidden tabIndex={-1} onPress={closeDialog} style={StyleSheet.absoluteFill} />
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <AppText role="heading" variant="heading">

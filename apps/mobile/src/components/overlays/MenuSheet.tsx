@@ -12,6 +12,7 @@ export interface MenuItem {
   icon: IconName;
   onPress: () => void;
   isDestructive?: boolean;
+  isSelected?: boolean;
   /** An item is disabled while offline unless it sends no write. */
   worksOffline?: boolean;
 }
@@ -41,7 +42,7 @@ export function MenuSheet({ title, items, children }: MenuSheetProps): ReactNode
             label={item.label}
             icon={item.icon}
             tone={item.isDestructive ? 'danger' : 'primary'}
-            trailingIcon={null}
+            trailingIcon={item.isSelected ? 'checkmark' : null}
             disabled={!isOnline && !item.worksOffline}
             onPress={() => handlePress(item)}
           />

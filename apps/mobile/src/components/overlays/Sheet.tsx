@@ -2,7 +2,7 @@ import { durationsMs, spacing } from '@degul/theme';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { useBackButton } from '../../lib/useBackButton';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { useAnnouncement } from '../useAnnouncement';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
@@ -38,15 +39,22 @@ export function Sheet({ title, heading, isTall, onRequestClose, children }: Shee
   const isOpen = useSheet((state) => state.isOpen);
   const handleClose = onRequestClose ?? closeSheet;
 
+  useAnnouncement(title);
   useBackButton(isOpen, handleClose);
   useEffect(() => {
-    if (!isOpen) {
+    if (isOpen) {
+      return;
+    }
+    // The library ignores forceClose until the opening animation has started.
+    if (animatedIndex.get() <= -1) {
+      unmountSheet();
+    } else {
       sheetRef.current?.forceClose();
     }
-  }, [isOpen]);
+  }, [isOpen, animatedIndex]);
 
   return (
-    <>
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={handleClose}>
       <SheetBackdrop animatedIndex={animatedIndex} onPress={handleClose} />
       <BottomSheet
         ref={sheetRef}
@@ -84,7 +92,7 @@ export function Sheet({ title, heading, isTall, onRequestClose, children }: Shee
           <IsInSheetContext value>{children}</IsInSheetContext>
         </BottomSheetScrollView>
       </BottomSheet>
-    </>
+    </View>
   );
 }
 

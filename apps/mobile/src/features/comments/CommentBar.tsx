@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { publishComment } from '../../api/comments';
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage, isNotFoundError } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { BottomBar } from '../../components/BottomBar';
@@ -50,6 +50,14 @@ export function CommentBar({ ref, postId, onPublished }: CommentBarProps): React
     setIdempotencyKey(randomUUID());
   }
 
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    // Text that is written anew is another comment, even if an earlier attempt reached the server.
+    if (newText === '') {
+      setIdempotencyKey(randomUUID());
+    }
+  }
+
   const submission = useMutation({
     mutationFn: (sentText: string) =>
       publishComment(postId, { text: sentText, parentId: parent?.id }, idempotencyKey),
@@ -59,6 +67,7 @@ export function CommentBar({ ref, postId, onPublished }: CommentBarProps): React
       changeParent();
       onPublished(comment);
     },
+    onError: (error) => isNotFoundError(error) && setIdempotencyKey(randomUUID()),
   });
 
   useDiscardPrompt(!isBlank(text));
@@ -107,7 +116,7 @@ export function CommentBar({ ref, postId, onPublished }: CommentBarProps): React
           label={inputLabel}
           placeholder={`${inputLabel}…`}
           value={text}
-          onChangeText={setText}
+          onChangeText={handleChangeText}
           style={styles.input}
         />
         <IconButton

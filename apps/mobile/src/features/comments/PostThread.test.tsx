@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildProblem, listRequests, mockRoute } from '../../../tests/fakeApi';
+import {
+  buildProblem,
+  createPendingResponse,
+  listRequests,
+  mockRoute,
+} from '../../../tests/fakeApi';
 import {
   buildComment,
   buildPage,
@@ -8,7 +13,7 @@ import {
   currentUser,
   ownContent,
 } from '../../../tests/fixtures';
-import { findRequest, pressButtons, queryButton } from '../../../tests/queries';
+import { findButton, findRequest, pressButtons, queryButton } from '../../../tests/queries';
 import { renderScreen } from '../../../tests/renderScreen';
 
 const createRoute = 'POST /posts/post-1/comments';
@@ -99,6 +104,35 @@ it('applies the current text when a retry returns an earlier attempt', async () 
   await sendComment(user, 'Second attempt');
 
   expect(await screen.findByText('Second attempt')).toBeVisible();
+});
+
+it('treats text that is written anew after a failure as another comment', async () => {
+  mockRoute(createRoute, buildProblem(503, 'unavailable'));
+  const { user } = await openThread([]);
+  await sendComment(user, 'First comment');
+  await screen.findByRole('alert');
+
+  await user.clear(screen.getByLabelText('Write a comment'));
+  await sendComment(user, 'Second comment');
+
+  const [firstKey, secondKey] = listRequests(createRoute).map(
+    ({ headers }) => headers['Idempotency-Key'],
+  );
+  expect(secondKey).not.toBe(firstKey);
+});
+
+it("updates the feed's count when the member leaves before the response", async () => {
+  const response = createPendingResponse();
+  mockRoute(createRoute, response);
+  mockRoute('GET /posts', buildPage([buildPost()]));
+  const { user } = await openThread([]);
+  await sendComment(user, 'Which machine?');
+  await pressButtons(user, 'Back', 'Discard');
+  mockRoute('GET /posts/post-1', buildPost({ commentCount: 1 }));
+
+  await act(async () => response.resolve(buildComment()));
+
+  expect(await findButton('1 comment')).toBeVisible();
 });
 
 it('edits its own comment', async () => {

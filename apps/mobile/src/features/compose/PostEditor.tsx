@@ -1,4 +1,5 @@
 import { spacing } from '@degul/theme';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { getErrorMessage } from '../../api/errors';
 import { AppTextInput } from '../../components/AppTextInput';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
+import { showToast } from '../../components/overlays/toast';
 import { RemovableChip } from '../../components/RemovableChip';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -43,10 +45,13 @@ export function PostEditor({
 }: PostEditorProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const uploads = useImageUploads();
   const submission = useMutation({
     mutationFn: () => uploads.submitWithUrls(content.images, onSubmit),
+    onError: (error) => !navigation.isFocused() && showToast(getErrorMessage(error)),
   });
+  const isLocked = submission.isPending || uploads.isPicking;
   const { text, images, store } = content;
 
   async function handleAddImages(): Promise<void> {
@@ -96,7 +101,9 @@ export function PostEditor({
               image={image}
               index={index}
               status={uploads.getStatus(image)}
-              onRemove={() => onChange({ images: images.filter((other) => other !== image) })}
+              onRemove={() =>
+                !isLocked && onChange({ images: images.filter((other) => other !== image) })
+              }
             />
           ))}
         </Row>
@@ -105,13 +112,13 @@ export function PostEditor({
             isTinted
             icon="location"
             text={store.name}
-            onRemove={() => onChange({ store: null })}
+            onRemove={() => !isLocked && onChange({ store: null })}
           />
         )}
       </ScrollView>
       <ComposeToolbar
         content={content}
-        disabled={submission.isPending || uploads.isPicking}
+        disabled={isLocked}
         onAddImages={() => void handleAddImages()}
         onSelectStore={
           isStorePost ? undefined : (selectedStore) => onChange({ store: selectedStore })

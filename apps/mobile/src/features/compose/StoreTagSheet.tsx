@@ -3,10 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStoreSearchQuery } from '../../api/search';
+import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
 import { closeSheet } from '../../components/overlays/sheetState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SearchBox } from '../../components/SearchBox';
+import { LimitedBanner } from '../search/LimitedBanner';
 import { NoMatches } from '../search/NoMatches';
 import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { StoreRow } from '../stores/StoreRow';
@@ -26,10 +28,19 @@ export function StoreTagSheet({ onSelect }: { onSelect: (store: TaggedStore) => 
     <Sheet isTall title={t('compose.tagStore')}>
       <SearchBox label={t('compose.searchStores')} onChangeTerm={setTerm} />
       {!storesQuery.items && <QueryFallback query={storesQuery} skeleton={<StoreListSkeleton />} />}
+      {storesQuery.isLimited && <LimitedBanner />}
       {storesQuery.items?.length === 0 && <NoMatches term={term} />}
       {storesQuery.items?.map((store) => (
         <StoreRow key={store.id} store={store} onPress={() => handleSelect(store)} />
       ))}
+      {storesQuery.hasNextPage && (
+        <Button
+          isCompact
+          variant="outline"
+          label={t('common.showMore')}
+          onPress={storesQuery.fetchNextPage}
+        />
+      )}
     </Sheet>
   );
 }

@@ -15,6 +15,8 @@ export interface PostContent {
   store: TaggedStore | null;
 }
 
+export const emptyContent: PostContent = { text: '', images: [], store: null };
+
 interface PostDraft extends PostContent {
   /** Sent with every attempt to publish this draft, so that a retry cannot create a second post. */
   idempotencyKey: string;
@@ -23,18 +25,15 @@ interface PostDraft extends PostContent {
 /** The key is `feed` for the member's post, and the store ID for a store post. */
 export const usePostDrafts = createPersistedState<Record<string, PostDraft>>('post-drafts', {});
 
+export function getPostDraft(draftKey: string): PostDraft {
+  return usePostDrafts.getState()[draftKey] ?? { ...emptyContent, idempotencyKey: randomUUID() };
+}
+
 export function updatePostDraft(draftKey: string, changes: Partial<PostDraft>): void {
-  usePostDrafts.setState((drafts) => {
-    const draft = drafts[draftKey] ?? {
-      text: '',
-      images: [],
-      store: null,
-      idempotencyKey: randomUUID(),
-    };
-    // Text that is written anew is another post, even if an earlier attempt reached the server.
-    const idempotencyKey = changes.text === '' ? randomUUID() : draft.idempotencyKey;
-    return { [draftKey]: { ...draft, idempotencyKey, ...changes } };
-  });
+  const draft = getPostDraft(draftKey);
+  // Text that is written anew is another post, even if an earlier attempt reached the server.
+  const idempotencyKey = changes.text === '' ? randomUUID() : draft.idempotencyKey;
+  usePostDrafts.setState({ [draftKey]: { ...draft, idempotencyKey, ...changes } });
 }
 
 export function removePostDraft(draftKey: string): void {

@@ -3,24 +3,29 @@ import { randomUUID } from 'expo-crypto';
 
 import { isNotFoundError } from '../../api/errors';
 import { publishPost } from '../../api/posts';
-import { removePostDraft, updatePostDraft } from './postDrafts';
+import { getPostDraft, removePostDraft, updatePostDraft } from './postDrafts';
 
-/** Publishes the draft under `draftKey` and removes it. On failure the draft stays. */
-export async function publishDraft(
-  draftKey: string,
-  body: PostInput,
-  idempotencyKey: string,
-): Promise<Post> {
-  const post = await publishPost(body, idempotencyKey).catch((error: unknown) => {
+async function publishWithKey(draftKey: string, body: PostInput): Promise<Post> {
+  try {
+    return await publishPost(body, getPostDraft(draftKey).idempotencyKey);
+  } catch (error) {
     if (!isNotFoundError(error)) {
       throw error;
     }
     // An earlier attempt did create a post, which the member has since deleted.
-    const newKey = randomUUID();
-    updatePostDraft(draftKey, { idempotencyKey: newKey });
-    return publishPost(body, newKey);
-  });
+    updatePostDraft(draftKey, { idempotencyKey: randomUUID() });
+    return publishPost(body, getPostDraft(draftKey).idempotencyKey);
+  }
+}
 
-  removePostDraft(draftKey);
+/** Publishes the draft under `draftKey` and removes it. It stays on failure, or if it changed meanwhile. */
+export async function publishDraft(draftKey: string, body: PostInput): Promise<Post> {
+  const post = await publishWithKey(draftKey, body);
+
+  if (getPostDraft(draftKey).text === body.text) {
+    removePostDraft(draftKey);
+  } else {
+    updatePostDraft(draftKey, { idempotencyKey: randomUUID() });
+  }
   return post;
 }

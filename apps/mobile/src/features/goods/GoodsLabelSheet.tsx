@@ -4,7 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { useDebounce } from 'use-debounce';
 import * as z from 'zod/mini';
 
@@ -62,7 +63,6 @@ export function GoodsLabelSheet({
         placeholder={t('goods.placeholder')}
         characterLimit={maxLabelLength}
         autoCapitalize="none"
-        onSubmitEditing={() => void handleSubmit()}
       />
       <ScrollView
         horizontal

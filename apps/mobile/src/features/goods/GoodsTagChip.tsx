@@ -67,7 +67,6 @@ const useStyles = createStyles(({ colors }) => ({
   target: { maxWidth: '100%' },
   chip: {
     minHeight: sizes.chip,
-    gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,

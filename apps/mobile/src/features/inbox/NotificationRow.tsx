@@ -1,6 +1,5 @@
 import type { Notification, NotificationType } from '@degul/api-client';
 import { radii, sizes, spacing } from '@degul/theme';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,16 +9,14 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Touchable } from '../../components/Touchable';
 import { formatAge } from '../../i18n/formatAge';
 import { useCurrentTime } from '../../lib/useCurrentTime';
 import { createStyles } from '../../theme/createStyles';
+import { ContentLink } from '../links/ContentLink';
+import { ProfileLink } from '../profile/ProfileLink';
 
-const typeIcons: Record<NotificationType, IconName> = {
-  comment: 'chatbubble',
-  reply: 'chatbubble',
-  like: 'heart',
-  review: 'star',
+/** The types without an icon show their actor's avatar. */
+const typeIcons: Partial<Record<NotificationType, IconName>> = {
   store_post: 'megaphone',
   goods_seen: 'pricetag',
   content_hidden: 'eye-off',
@@ -28,12 +25,18 @@ const typeIcons: Record<NotificationType, IconName> = {
   report_dismissed: 'shield-outline',
 };
 
-export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
+export function NotificationRow({
+  notification,
+  isUnread,
+}: {
+  notification: Notification;
+  isUnread: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const { type, actor, actorCount, postId, store, excerpt, reason, isRead } = notification;
+  const { type, actor, actorCount, postId, store, excerpt, reason } = notification;
+  const icon = typeIcons[type];
 
   const names = {
     nickname: actor?.nickname ?? t('common.deletedUser'),
@@ -48,18 +51,25 @@ export function NotificationRow({ notification }: { notification: Notification }
     .filter(Boolean)
     .join(' · ');
 
-  const card = (
-    <Card style={[styles.card, !isRead && styles.unread]}>
-      {actor?.avatarUrl && type !== 'store_post' && type !== 'goods_seen' ? (
-        <Avatar uri={actor.avatarUrl} />
+  return (
+    <Card style={[styles.card, isUnread && styles.unread]}>
+      {actor && !icon ? (
+        <ProfileLink author={actor}>
+          <Avatar uri={actor.avatarUrl} />
+        </ProfileLink>
       ) : (
         <IconTile
-          icon={typeIcons[type]}
+          icon={icon ?? 'person'}
           tone={type === 'content_hidden' ? 'danger' : 'accent'}
           size={sizes.touchTarget}
         />
       )}
-      <View style={styles.texts}>
+      <ContentLink
+        postId={postId}
+        storeId={store?.id}
+        label={[isUnread && t('inbox.unread'), title, detail].filter(Boolean).join(', ')}
+        style={styles.texts}
+      >
         <AppText weight="semibold">{title}</AppText>
         {detail !== '' && (
           <AppText color="textSecondary" numberOfLines={2}>
@@ -69,39 +79,14 @@ export function NotificationRow({ notification }: { notification: Notification }
         <AppText variant="caption" color="textSecondary">
           {formatAge(notification.createdAt, currentTime)}
         </AppText>
-      </View>
-      {!isRead && <View style={styles.unreadDot} />}
+      </ContentLink>
+      {isUnread && <View style={styles.unreadDot} />}
     </Card>
   );
-
-  const label = [!isRead && t('inbox.unread'), title, detail].filter(Boolean).join(', ');
-  if (postId) {
-    return (
-      <Touchable
-        role="link"
-        label={label}
-        onPress={() => navigation.navigate('PostDetail', { postId })}
-      >
-        {card}
-      </Touchable>
-    );
-  }
-  if (store) {
-    return (
-      <Touchable
-        role="link"
-        label={label}
-        onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
-      >
-        {card}
-      </Touchable>
-    );
-  }
-  return card;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', gap: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   unread: { borderColor: colors.primary },
   texts: { flex: 1, gap: 2 },
   unreadDot: {

@@ -20,7 +20,7 @@ export function clusterStores(stores: StoreSummary[], zoom: number): PinGroup[] 
   );
 
   return index
-    .getClusters([-180, -90, 180, 90], Math.round(zoom))
+    .getClusters([-180, -90, 180, 90], Math.floor(zoom))
     .map(({ properties, geometry }) => {
       if ('store' in properties) {
         return properties;

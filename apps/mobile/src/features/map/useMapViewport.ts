@@ -4,7 +4,7 @@ import type { Bounds, Coordinate } from '../../lib/geo';
 import type { MapHandle, MapViewport } from '../../services/mapTypes';
 import { useDeviceCoordinate } from './locationState';
 
-export const neighborhoodZoom = 14;
+const neighborhoodZoom = 14;
 
 interface MapViewportState {
   mapRef: RefObject<MapHandle | null>;
@@ -17,13 +17,20 @@ interface MapViewportState {
   handleViewportChange: (viewport: MapViewport, isGesture: boolean) => void;
 }
 
-export function useMapViewport(): MapViewportState {
+/** A change of `filterKey` searches the current viewport. */
+export function useMapViewport(filterKey: string): MapViewportState {
   const mapRef = useRef<MapHandle>(null);
   const hasMovedRef = useRef(false);
   const [viewport, setViewport] = useState<MapViewport>();
   const [searchedArea, setSearchedArea] = useState<MapViewport>();
   const deviceCoordinate = useDeviceCoordinate();
   const isMapReady = viewport !== undefined;
+
+  const [searchedFilterKey, setSearchedFilterKey] = useState(filterKey);
+  if (filterKey !== searchedFilterKey) {
+    setSearchedFilterKey(filterKey);
+    setSearchedArea(viewport);
+  }
 
   // The first position centres the map, unless the user has already chosen what to look at.
   useEffect(() => {

@@ -20,7 +20,11 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
   const navigation = useNavigation();
   const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
   const openPhoto = (initialIndex: number): void =>
-    navigation.navigate('PhotoViewer', { uris: post.images, initialIndex });
+    navigation.navigate('PhotoViewer', {
+      uris: post.images,
+      thumbnailUris: post.thumbnails,
+      initialIndex,
+    });
 
   const card = (
     <Card role="article">

@@ -25,7 +25,7 @@ export function StoreChip({ store }: { store: StoreReference | undefined }): Rea
     <Touchable
       role="link"
       label={store.name}
-      layoutHeight={sizes.badge}
+
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
       style={styles.chip}
     >
@@ -35,5 +35,10 @@ export function StoreChip({ store }: { store: StoreReference | undefined }): Rea
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1 },
+  // The touch target overflows downward only, because the author's name is directly above.
+  chip: {
+    flexShrink: 1,
+    justifyContent: 'flex-start',
+    marginBottom: sizes.badge - sizes.touchTarget,
+  },
 });

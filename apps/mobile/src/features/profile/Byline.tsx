@@ -59,7 +59,7 @@ export function Byline({
         />
       </Pressable>
       <View style={[styles.details, { minHeight: avatarSize }]}>
-        <Row wrap gap="xs" style={styles.nameLine}>
+        <Row wrap gap="xs" rowGap={0}>
           {name ? (
             <Touchable
               role="link"
@@ -88,6 +88,5 @@ export function Byline({
 
 const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: 2 },
-  nameLine: { rowGap: 0 },
   name: { maxWidth: '100%' },
 });

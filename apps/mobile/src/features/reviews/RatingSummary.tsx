@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { fetchStore } from '../../api/stores';
-import { useMember } from '../../auth/session';
+import { getSession, useMember } from '../../auth/session';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -26,6 +26,9 @@ export function RatingSummary({ store }: { store: Store }): ReactNode {
   const member = useMember();
 
   async function openReviewSheet(): Promise<void> {
+    if (getSession()?.user.id === store.ownerId) {
+      return;
+    }
     // A store that was loaded before sign-in lacks the member's review, which a new one would overwrite.
     const { myReview } = member ? store : await fetchStore(store.id);
     openSheet(<ReviewSheet storeId={store.id} review={myReview} />);

@@ -2,6 +2,7 @@ import type { PostSort } from '@degul/api-client';
 import type { ReactNode } from 'react';
 
 import { usePostSearchQuery } from '../../api/search';
+import { ListHeader } from '../../components/ListHeader';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
 import { tabBarClearance } from '../../components/tabBarMetrics';
@@ -16,7 +17,13 @@ export function PostResults({ term, sort }: { term: string; sort: PostSort }): R
   return (
     <PagedList
       query={postsQuery}
-      header={postsQuery.isLimited ? <LimitedBanner /> : undefined}
+      header={
+        postsQuery.isLimited ? (
+          <ListHeader>
+            <LimitedBanner />
+          </ListHeader>
+        ) : undefined
+      }
       renderItem={(post) => (
         <RowGroup>
           <PostRow post={post} searchTerm={term} />

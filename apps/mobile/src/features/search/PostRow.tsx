@@ -50,7 +50,7 @@ export const PostRow = memo(function PostRow({
         <AppText weight="semibold" numberOfLines={searchTerm ? undefined : 2}>
           <Highlight text={post.text} term={searchTerm} />
         </AppText>
-        <Row wrap justify="space-between" style={styles.footer}>
+        <Row wrap justify="space-between" rowGap={0}>
           <Row gap="xs" style={styles.author}>
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {authorName}
@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   photo: { width: 56, height: 56, borderRadius: radii.sm },
   details: { flex: 1, justifyContent: 'center', gap: 2 },
-  footer: { rowGap: 0 },
   author: { maxWidth: '100%' },
 });

@@ -26,6 +26,7 @@ export function SortButton({
   const items = (Object.keys(sortIcons) as PostSort[]).map((option) => ({
     label: t(`sorts.${option}`),
     icon: sortIcons[option],
+    isSelected: option === sort,
     worksOffline: true,
     onPress: () => onChange(option),
   }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useStoreSearchQuery } from '../../api/search';
+import { ListHeader } from '../../components/ListHeader';
 import { PagedList } from '../../components/PagedList';
 import { tabBarClearance } from '../../components/tabBarMetrics';
 import { getDistanceMeters } from '../../lib/geo';
@@ -17,7 +18,13 @@ export function StoreResults({ term }: { term: string }): ReactNode {
   return (
     <PagedList
       query={storesQuery}
-      header={storesQuery.isLimited ? <LimitedBanner /> : undefined}
+      header={
+        storesQuery.isLimited ? (
+          <ListHeader>
+            <LimitedBanner />
+          </ListHeader>
+        ) : undefined
+      }
       renderItem={(store) => (
         <StoreRow
           store={store}

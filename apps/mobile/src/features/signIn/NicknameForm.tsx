@@ -35,7 +35,6 @@ export function NicknameForm({ onSaved }: { onSaved: (user: User) => void }): Re
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void handleSubmit()}
       />
       <Button
         label={t('nickname.submit')}

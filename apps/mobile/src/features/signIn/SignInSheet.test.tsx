@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProblem, mockRoute } from '../../../tests/fakeApi';
 import { buildSession, currentUser } from '../../../tests/fixtures';
-import { getButton } from '../../../tests/queries';
+import { getButton, pressButtons } from '../../../tests/queries';
 import { renderScreen } from '../../../tests/renderScreen';
+import { getSession } from '../../auth/session';
 
 async function openSheetFromNewPost() {
   const app = await renderScreen('Feed');
@@ -68,4 +69,15 @@ it('shows no message when the user cancels', async () => {
 
   await waitFor(() => expect(getButton('Continue with Apple')).toBeEnabled());
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('keeps no session when the nickname step is dismissed', async () => {
+  mockRoute('POST /auth/regionalA', buildSession({ ...currentUser, nickname: undefined }));
+  const { user } = await openSheetFromNewPost();
+  await pressButtons(user, 'Continue with Kakao');
+  await screen.findByLabelText('Nickname');
+
+  await pressButtons(user, 'Close');
+
+  expect(getSession()).toBeNull();
 });

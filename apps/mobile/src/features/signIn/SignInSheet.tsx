@@ -1,10 +1,10 @@
 import type { User } from '@degul/api-client';
 import { sizes, spacing } from '@degul/theme';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isMember } from '../../auth/session';
+import { discardIncompleteSession, isMember } from '../../auth/session';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -16,6 +16,7 @@ import { ProviderButtons } from './ProviderButtons';
 export function SignInSheet({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<'signIn' | 'nickname'>('signIn');
+  useEffect(() => discardIncompleteSession, []);
 
   function handleUser(user: User): void {
     if (!isMember(user)) {

@@ -4,6 +4,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePostsQuery } from '../../api/posts';
 import { useStoreReviewsQuery } from '../../api/reviews';
@@ -38,6 +39,7 @@ export function StoreContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const saveAction = useSaveAction(store);
   const [selectedTab, setSelectedTab] = useState<StoreTab>('reviews');
   const {
@@ -133,6 +135,7 @@ export function StoreContent({
           />
         }
         minContentHeight={minContentHeight}
+        progressViewOffset={insets.top}
         onScroll={handleScroll}
         onRefresh={onRefresh}
       />

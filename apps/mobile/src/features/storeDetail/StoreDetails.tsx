@@ -88,5 +88,5 @@ export function StoreDetails({ store }: { store: Store }): ReactNode {
 const styles = StyleSheet.create({
   address: { flex: 1 },
   copyButton: { justifyContent: 'flex-end' },
-  actions: { gap: 6, marginVertical: spacing.sm },
+  actions: { marginVertical: spacing.sm },
 });

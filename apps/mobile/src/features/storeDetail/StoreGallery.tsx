@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Fade } from '../../components/Fade';
 import { Photo } from '../../components/Photo';
 import { PhotoCounter } from '../../components/PhotoCounter';
 import { Touchable } from '../../components/Touchable';
@@ -22,6 +23,7 @@ export function StoreGallery({ uris, category }: StoreGalleryProps): ReactNode {
   const { t } = useTranslation();
   const { categories } = useTheme();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const [currentIndex, setCurrentIndex] = useState(0);
 
@@ -52,6 +54,7 @@ export function StoreGallery({ uris, category }: StoreGalleryProps): ReactNode {
           </Touchable>
         ))}
       </ScrollView>
+      <Fade edge="top" height={insets.top * 2} color="viewerBackground" opacity={0.4} />
       <View style={styles.counter}>
         <PhotoCounter index={currentIndex} total={uris.length} />
       </View>

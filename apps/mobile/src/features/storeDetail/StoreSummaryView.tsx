@@ -1,6 +1,8 @@
 import type { Store, StoreSummary } from '@degul/api-client';
+import { sizes } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -8,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { formatDistance, getDistanceMeters } from '../../lib/geo';
 import { useDeviceCoordinate } from '../map/locationState';
+import { ProfileLink } from '../profile/ProfileLink';
 import { CategoryBadges } from '../stores/CategoryBadges';
 import { formatRating } from '../stores/formatRating';
 
@@ -34,14 +37,20 @@ export function StoreSummaryView({
           </AppText>
         </Row>
         {store.owner && (
-          <Badge
-            icon="ribbon"
-            tone="accent"
-            text={t('store.owner', { nickname: store.owner.nickname })}
-          />
+          <ProfileLink author={store.owner} layoutHeight={sizes.badge} style={styles.owner}>
+            <Badge
+              icon="ribbon"
+              tone="accent"
+              text={t('store.owner', { nickname: store.owner.nickname })}
+            />
+          </ProfileLink>
         )}
       </Row>
       <CategoryBadges categories={store.categories} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  owner: { maxWidth: '100%' },
+});

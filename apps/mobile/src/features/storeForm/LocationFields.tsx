@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAddressLookupMutation } from '../../api/places';
+import { useAddressLookupMutation, useAddressQuery } from '../../api/places';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
@@ -25,7 +25,10 @@ import type { StoreFieldProps } from './storeSchema';
 const streetZoom = 16;
 
 /** The pin and the address that follows it until the owner edits that. */
-export function LocationFields({ form }: StoreFieldProps): ReactNode {
+export function LocationFields({
+  form,
+  savedCoordinate,
+}: StoreFieldProps & { savedCoordinate: Coordinate | undefined }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark } = useTheme();
@@ -34,7 +37,9 @@ export function LocationFields({ form }: StoreFieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'coordinate' });
   const category = getMainCategory(useWatch({ control: form.control, name: 'categories' }));
   const addressLookup = useAddressLookupMutation();
-  const [automaticAddress, setAutomaticAddress] = useState('');
+  // A saved address counts as automatic if it is the address of the saved pin.
+  const savedPinAddress = useAddressQuery(savedCoordinate).data;
+  const [automaticAddress = savedPinAddress, setAutomaticAddress] = useState<string>();
 
   const deviceCoordinate = useDeviceCoordinate();
   const center = field.value ?? deviceCoordinate;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +16,19 @@ export function OpeningHoursField({ form }: StoreFieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'openingHours' });
   const days = field.value;
   const firstOpenDay = days.find((day) => day.isOpen);
+  const [hiddenDays, setHiddenDays] = useState(() => buildWeekHours());
+
+  function handleToggle(isShown: boolean): void {
+    field.onChange(isShown ? hiddenDays : []);
+    setHiddenDays(days);
+  }
 
   return (
     <Field label={t('hours.title')} hint={t('common.optional')} error={fieldState.error?.message}>
       <Checkbox
         label={t('storeForm.showHours')}
         isChecked={days.length > 0}
-        onChange={(isChecked) => field.onChange(isChecked ? buildWeekHours() : [])}
+        onChange={handleToggle}
       />
       {days.map((day) => (
         <DayHoursRow

@@ -1,3 +1,4 @@
+import type { Store } from '@degul/api-client';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,11 @@ import { type StoreFieldProps, storeLimits } from './storeSchema';
 
 interface StoreFieldsProps extends StoreFieldProps {
   uploads: ImageUploads;
-  storeId: string | undefined;
+  /** The store that is being edited. */
+  store: Store | undefined;
 }
 
-export function StoreFields({ form, uploads, storeId }: StoreFieldsProps): ReactNode {
+export function StoreFields({ form, uploads, store }: StoreFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const categories = useController({ control, name: 'categories' });
@@ -41,8 +43,8 @@ export function StoreFields({ form, uploads, storeId }: StoreFieldsProps): React
           <CategoryChips selected={categories.field.value} onChange={categories.field.onChange} />
         </Row>
       </Field>
-      <LocationFields form={form} />
-      <SimilarStoreWarning form={form} storeId={storeId} />
+      <LocationFields form={form} savedCoordinate={store} />
+      <SimilarStoreWarning form={form} storeId={store?.id} />
       <FormTextField
         multiline
         control={control}

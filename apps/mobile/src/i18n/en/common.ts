@@ -16,6 +16,7 @@ export const common = {
   goBack: 'Go back',
   optional: 'Optional',
   changesSaved: 'Changes saved',
+  showMore: 'Show more',
 };
 
 export const tabs = { Feed: 'Feed', Map: 'Map', Search: 'Search', Me: 'Me' };

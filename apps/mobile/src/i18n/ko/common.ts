@@ -16,6 +16,7 @@ export const common = {
   goBack: '돌아가기',
   optional: '선택 사항',
   changesSaved: '변경 사항을 저장했어요',
+  showMore: '더 보기',
 };
 
 export const tabs = { Feed: '피드', Map: '지도', Search: '검색', Me: '마이' };

@@ -2,6 +2,7 @@ import { durationsMs } from '@degul/theme';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Camera, type MapPressEvent, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapCamera, MapViewport, MapViewProps } from '../../mapTypes';
 import { toBounds, toCoordinate, toLatLng } from './coordinates';
@@ -42,15 +43,18 @@ export function GoogleMapView({
   onViewportChange,
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
+  const isMotionReduced = useReducedMotion();
   // The native map ignores camera commands until it is ready.
   const isReadyRef = useRef(false);
   const pendingCameraRef = useRef<MapCamera>(null);
 
   function moveCamera(camera: MapCamera): void {
-    if (isReadyRef.current) {
-      mapRef.current?.animateCamera(toNativeCamera(camera), { duration: durationsMs.slow });
-    } else {
+    if (!isReadyRef.current) {
       pendingCameraRef.current = camera;
+    } else if (isMotionReduced) {
+      mapRef.current?.setCamera(toNativeCamera(camera));
+    } else {
+      mapRef.current?.animateCamera(toNativeCamera(camera), { duration: durationsMs.slow });
     }
   }
 

@@ -1,0 +1,9 @@
+import { closeDialog } from './dialogState';
+import { unmountSheet } from './sheetState';
+import { hideToast } from './toast';
+
+export function closeOverlays(): void {
+  unmountSheet();
+  closeDialog();
+  hideToast();
+}
