@@ -10,6 +10,8 @@ const photoNames = [
   'capsule-ghost.jpg',
 ];
 
+export const photoPaths = photoNames.map((name) => path.join(photoDirectory, name));
+
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -36,7 +38,11 @@ export async function pickPhotos(
 ): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
-  await (
-    await fileChooser
-  ).setFiles(photoNames.slice(0, photoCount).map((name) => path.join(photoDirectory, name)));
+  await (await fileChooser).setFiles(photoPaths.slice(0, photoCount));
+}
+
+export async function clickButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
 }

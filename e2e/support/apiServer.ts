@@ -13,16 +13,20 @@ export interface ApiServer {
 export async function startApiServer(isSeeded: boolean): Promise<ApiServer> {
   const port = await getPort();
   const serverDirectory = process.env.E2E_SERVER_DIRECTORY ?? '';
-  const server = spawn(`${serverDirectory}/devserver`, ['-temporary', `-seed=${isSeeded}`], {
-    cwd: serverDirectory,
-    env: {
-      ...process.env,
-      PORT: String(port),
-      CORS_ALLOWED_ORIGINS: process.env.E2E_PREVIEW_URL,
-      REDIS_URL: '',
+  const server = spawn(
+    `${serverDirectory}/devserver`,
+    ['-temporary', '-rate-limit=false', `-seed=${isSeeded}`],
+    {
+      cwd: serverDirectory,
+      env: {
+        ...process.env,
+        PORT: String(port),
+        CORS_ALLOWED_ORIGINS: process.env.E2E_PREVIEW_URL,
+        REDIS_URL: '',
+      },
+      stdio: ['ignore', 'ignore', 'pipe'],
     },
-    stdio: ['ignore', 'ignore', 'pipe'],
-  });
+  );
   const exit = once(server, 'close');
 
   await new Promise<void>((resolve, reject) => {

@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import getPort from 'get-port';
-import { createServer } from 'http-server';
+import sirv from 'sirv';
 
 const repositoryRoot = path.resolve(import.meta.dirname, '../..');
 
@@ -18,7 +19,9 @@ export default async function setUpSuite(): Promise<() => void> {
   });
 
   const port = await getPort();
-  const previewServer = createServer({ root: path.join(repositoryRoot, 'apps/mobile/dev/dist') });
+  const previewServer = createServer(
+    sirv(path.join(repositoryRoot, 'apps/mobile/dev/dist'), { single: true }),
+  );
   previewServer.listen(port, '127.0.0.1');
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${port}`;
 

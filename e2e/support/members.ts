@@ -1,4 +1,8 @@
+import { openAsBlob } from 'node:fs';
+
 import * as api from '@degul/api-client';
+
+import { photoPaths } from './actions';
 
 export interface Member {
   session: api.Session;
@@ -42,4 +46,9 @@ export async function createPost(
   overrides?: Partial<api.PostInput>,
 ): Promise<api.Post> {
   return (await api.createPost({ client, body: { text: 'Got the rare one!', ...overrides } })).data;
+}
+
+export async function uploadPhoto({ client }: Member): Promise<string> {
+  const file = await openAsBlob(photoPaths[0] ?? '');
+  return (await api.uploadImage({ client, body: { file } })).data.url;
 }
