@@ -25,9 +25,9 @@ CREATE TABLE stores (
     -- The check fails for a zone that PostgreSQL does not know, which would make reads fail.
     time_zone        text NOT NULL CHECK (timestamptz 'epoch' AT TIME ZONE time_zone IS NOT NULL),
     opening_hours    jsonb NOT NULL,
-    -- opening_hours as minutes from Monday 00:00, for the previous, current and next week.
-    -- NULL if the hours are unknown.
-    open_minutes     int4multirange,
+    -- opening_hours as ascending minutes from Monday 00:00, for the previous, current and next week.
+    -- Openings and closings alternate. NULL if the hours are unknown.
+    open_bounds      integer[],
     status           text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'hidden', 'deleted')),
     hidden_reason    report_reason,
     post_count       integer NOT NULL DEFAULT 0 CHECK (post_count >= 0),
@@ -49,30 +49,32 @@ CREATE FUNCTION project_coordinate(lng double precision, lat double precision) R
 CREATE INDEX stores_location_index ON stores USING gist (project_coordinate(lng, lat))
     WHERE status <> 'deleted';
 CREATE INDEX stores_newest_index ON stores (created_at, id) WHERE status <> 'deleted';
-CREATE INDEX stores_owner_index ON stores (owner_id, created_at, id) WHERE status <> 'deleted';
+CREATE INDEX stores_owner_index ON stores (owner_id, created_at, id) INCLUDE (status) WHERE status <> 'deleted';
 
+-- Returns the value of stores.open_bounds. The end of the next week is not a closing.
+CREATE FUNCTION list_open_bounds(open_minutes int4multirange) RETURNS integer[]
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (
+        SELECT array_agg(bound ORDER BY bound)
+        FROM unnest(open_minutes) AS period, unnest(ARRAY[lower(period), upper(period)]) AS bound
+        WHERE bound < 2 * 7 * 24 * 60
+    );
+
+-- The epoch is a Thursday, three days after the start of its week.
 CREATE FUNCTION get_minute_of_week(local_time timestamp) RETURNS integer
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN floor(date_part('epoch', local_time - date_trunc('week', local_time)) / 60);
+    RETURN (floor(date_part('epoch', local_time) / 60)::integer + 3 * 24 * 60) % (7 * 24 * 60);
 
--- Returns NULL if the hours are unknown.
-CREATE FUNCTION is_open(open_minutes int4multirange, local_time timestamp) RETURNS boolean
+-- Returns NULL if the hours are unknown. width_bucket counts the bounds that have passed.
+CREATE FUNCTION is_open(open_bounds integer[], local_time timestamp) RETURNS boolean
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN open_minutes @> get_minute_of_week(local_time);
+    RETURN width_bucket(get_minute_of_week(local_time), open_bounds) % 2 = 1;
 
 -- Returns the local time at which is_open next changes, or NULL if it never does.
-CREATE FUNCTION find_next_open_change(open_minutes int4multirange, local_time timestamp) RETURNS timestamp
-    LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
-DECLARE
-    current_minute integer := get_minute_of_week(local_time);
-    next_seven_days int4multirange := multirange(int4range(current_minute, current_minute + 7 * 24 * 60));
-    change_minute integer := CASE
-        WHEN is_open(open_minutes, local_time) THEN lower(next_seven_days - open_minutes)
-        ELSE lower(next_seven_days * open_minutes)
-    END;
-BEGIN
-    RETURN date_trunc('week', local_time) + make_interval(mins => change_minute);
-END $$;
+CREATE FUNCTION find_next_open_change(open_bounds integer[], local_time timestamp) RETURNS timestamp
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN date_trunc('week', local_time)
+        + make_interval(mins => open_bounds[width_bucket(get_minute_of_week(local_time), open_bounds) + 1]);
 
 CREATE TABLE saved_stores (
     user_id    uuid NOT NULL REFERENCES users,

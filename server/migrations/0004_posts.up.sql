@@ -17,8 +17,8 @@ CREATE TABLE posts (
         FOREIGN KEY (store_id, store_owner_id) REFERENCES stores (id, owner_id)
 );
 CREATE INDEX posts_newest_index ON posts (created_at, id) WHERE status <> 'deleted';
-CREATE INDEX posts_store_index ON posts (store_id, kind, created_at, id) WHERE status <> 'deleted';
-CREATE INDEX posts_author_index ON posts (author_id, created_at, id) WHERE status <> 'deleted';
+CREATE INDEX posts_store_index ON posts (store_id, created_at, id, kind) WHERE status <> 'deleted';
+CREATE INDEX posts_author_index ON posts (author_id, created_at, id) INCLUDE (status) WHERE status <> 'deleted';
 
 -- Counters have their own table so that a like does not rewrite the post and its index entries.
 CREATE TABLE post_counters (

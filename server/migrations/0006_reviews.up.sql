@@ -12,7 +12,7 @@ CREATE TABLE reviews (
     UNIQUE (store_id, author_id)
 );
 CREATE INDEX reviews_store_index ON reviews (store_id, created_at, id) WHERE status <> 'deleted';
-CREATE INDEX reviews_author_index ON reviews (author_id, created_at, id) WHERE status <> 'deleted';
+CREATE INDEX reviews_author_index ON reviews (author_id, created_at, id) INCLUDE (status) WHERE status <> 'deleted';
 
 CREATE FUNCTION update_store_rating() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 	"gocloud.dev/blob"
@@ -33,6 +34,8 @@ type Dependencies struct {
 	Mailer    moderation.Mailer
 	Logger    *slog.Logger
 	Now       func() time.Time
+	// QueryTracer is optional.
+	QueryTracer pgx.QueryTracer
 }
 
 // App is a wired server. It must be closed.
@@ -51,7 +54,7 @@ type App struct {
 
 // New connects to the database and the media bucket and wires the services. It does not wait for Redis.
 func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*App, error) {
-	app, err := openConnections(ctx, cfg)
+	app, err := openConnections(ctx, cfg, dependencies.QueryTracer)
 	if err != nil {
 		return nil, err
 	}
@@ -87,7 +90,7 @@ func (a *App) Close() {
 	a.bucket.Close()
 }
 
-func openConnections(ctx context.Context, cfg config.Config) (*App, error) {
+func openConnections(ctx context.Context, cfg config.Config, tracer pgx.QueryTracer) (*App, error) {
 	redisOptions, err := redis.ParseURL(cfg.RedisURL)
 	if err != nil {
 		// The cause is omitted because it can quote the password.
@@ -98,7 +101,7 @@ func openConnections(ctx context.Context, cfg config.Config) (*App, error) {
 	redisOptions.DialerRetries = 1
 	redisOptions.ContextTimeoutEnabled = true
 
-	pool, err := postgres.OpenPool(ctx, cfg.DatabaseURL)
+	pool, err := postgres.OpenTracedPool(ctx, cfg.DatabaseURL, tracer)
 	if err != nil {
 		return nil, err
 	}

@@ -19,6 +19,7 @@ func registerJobs(worker *jobs.Worker, services httpapi.Services) {
 	}
 	worker.Cleanups = []func(context.Context) error{
 		services.Auth.DeleteExpiredTokens,
+		services.Goods.DeleteExpiredReports,
 		services.Media.DeleteExpiredUploads,
 	}
 }

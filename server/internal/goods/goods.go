@@ -1,5 +1,5 @@
 // Package goods manages what stores sell: goods tags, their stock reports, and watches. Triggers
-// keep the addition count of each tag and the store count of each label.
+// keep the counts of each tag and label.
 package goods
 
 import (

@@ -21,12 +21,19 @@ type Querier interface {
 
 // OpenPool connects to databaseURL and verifies the connection.
 func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	return OpenTracedPool(ctx, databaseURL, nil)
+}
+
+// OpenTracedPool is OpenPool with every query reported to tracer, unless that is nil.
+func OpenTracedPool(ctx context.Context, databaseURL string, tracer pgx.QueryTracer) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	// JIT compilation takes longer than the queries that it would be applied to.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.ConnConfig.Tracer = tracer
+	config.AfterConnect = registerUUIDCodec
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

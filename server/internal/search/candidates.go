@@ -27,7 +27,7 @@ func (k sortKey) buildIndexCandidates() candidateSet {
 			SELECT post_id, ` + k.column + `
 			FROM post_search
 			LEFT JOIN post_counters USING (post_id)
-			WHERE grams @@ @gram_query::text::tsquery
+			WHERE build_grams(text_key) @@ @gram_query::text::tsquery
 		)
 		SELECT * FROM matches`}
 }

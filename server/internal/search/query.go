@@ -12,8 +12,6 @@ import (
 	"degul.app/server/internal/textnorm"
 )
 
-var lexemeEscaper = strings.NewReplacer(`\`, `\\`, `'`, `''`)
-
 // query is a parsed search text.
 type query struct {
 	// terms are comparison keys, each of which a match must contain.
@@ -31,24 +29,9 @@ func parseQuery(text string) query {
 func (q query) buildArgs(viewer access.Viewer, page pagination.Request) pgx.NamedArgs {
 	return page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
 		"patterns":   q.patterns,
-		"gram_query": q.buildGramQuery(),
+		"gram_query": postgres.BuildGramQuery(q.terms...),
 		"prefix":     strings.Join(q.terms, ""),
 	}))
-}
-
-// buildGramQuery returns the tsquery for the texts that have every bigram of every term, or the
-// unigram of a one-character term. It ignores their order, so a statement also applies the patterns.
-func (q query) buildGramQuery() string {
-	var lexemes []string
-	for _, term := range q.terms {
-		characters := []rune(term)
-		gramLength := min(len(characters), 2)
-		for start := 0; start+gramLength <= len(characters); start++ {
-			gram := string(characters[start : start+gramLength])
-			lexemes = append(lexemes, "'"+lexemeEscaper.Replace(gram)+"'")
-		}
-	}
-	return strings.Join(lexemes, " & ")
 }
 
 // buildPrefixSQL returns the condition of a limited search. Its first half matches the prefix index.

@@ -13,21 +13,24 @@ import (
 	"degul.app/server/internal/textnorm"
 )
 
+// isNameMatchSQL relies on the name being the first key of store_search.search_text.
+const isNameMatchSQL = `split_part(search_text, ' ', 1) LIKE ALL(@patterns)`
+
+const matchOrderSQL = ` ORDER BY is_name_match DESC, sort_time DESC, store_id DESC`
+
 // indexedStoresSQL lists name matches first. The cursor's store tells which of the two parts the
 // page continues, and the first page, whose cursor is no store, starts with the name matches.
-const indexedStoresSQL = `
-		AND id IN (
-			SELECT store_id
-			FROM store_search
-			WHERE grams @@ @gram_query::text::tsquery AND search_text LIKE ALL(@patterns)
-		)
-		AND (name_key LIKE ALL(@patterns), created_at, id) < (
+const indexedStoresSQL = `(
+	SELECT store_id, created_at AS sort_time, ` + isNameMatchSQL + ` AS is_name_match
+	FROM store_search
+	WHERE build_grams(search_text) @@ @gram_query::text::tsquery
+		AND search_text LIKE ALL(@patterns)
+		AND (` + isNameMatchSQL + `, created_at, store_id) < (
 			coalesce((SELECT name_key LIKE ALL(@patterns) FROM stores WHERE id = @cursor_id), true),
 			@cursor_time,
 			@cursor_id
-		)
-	ORDER BY name_key LIKE ALL(@patterns) DESC, created_at DESC, id DESC
-	LIMIT @row_limit`
+		)` + matchOrderSQL + `
+) AS matches` + stores.JoinByIDSQL
 
 // SearchStores returns the visible stores that have every term of queryText in their name, address,
 // tags or goods tags: name matches first, then newest first.
@@ -38,18 +41,18 @@ func (s *Service) SearchStores(
 	args := query.buildArgs(viewer, page)
 
 	var matches []stores.Summary
-	selectStores := func(tx pgx.Tx, clauses string) (err error) {
-		matches, err = s.Stores.SelectSummaries(ctx, tx, clauses, args)
+	selectStores := func(tx pgx.Tx, source, clauses string) (err error) {
+		matches, err = s.Stores.SelectSummaries(ctx, tx, source, clauses, args)
 		return err
 	}
 	searchIndex := func(tx pgx.Tx) error {
 		if len(query.terms) == 0 {
-			return selectStores(tx, stores.NewestPageSQL)
+			return selectStores(tx, stores.TableSQL, stores.NewestPageSQL)
 		}
-		return selectStores(tx, indexedStoresSQL)
+		return selectStores(tx, indexedStoresSQL, matchOrderSQL+" LIMIT @row_limit")
 	}
 	searchPrefix := func(tx pgx.Tx) error {
-		return selectStores(tx, " AND "+buildPrefixSQL("name_key")+stores.NewestPageSQL)
+		return selectStores(tx, stores.TableSQL, " AND "+buildPrefixSQL("name_key")+stores.NewestPageSQL)
 	}
 
 	isLimited, err := s.runWithFallback(ctx, searchIndex, searchPrefix)

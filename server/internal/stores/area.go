@@ -39,29 +39,36 @@ type Area struct {
 	HasMore bool
 }
 
-const isInBoundsSQL = `
-	project_coordinate(lng, lat) <@ box(project_coordinate(@west, @south), project_coordinate(@east, @north))`
+const (
+	boundsSQL = `box(project_coordinate(@west, @south), project_coordinate(@east, @north))`
+	centerSQL = `project_coordinate(@center_lng, @center_lat)`
+
+	// nearestFirstSQL has no limit, but the planner cannot tell. It therefore chooses the nearest-neighbour
+	// scan, and keeps the other filters outside the subquery, where their estimates cannot change that choice.
+	nearestFirstSQL = `ORDER BY distance LIMIT (SELECT NULL::bigint)`
+)
+
+const storesByDistanceSQL = `(
+	SELECT *, project_coordinate(lng, lat) <-> ` + centerSQL + ` AS distance
+	FROM ` + TableSQL + `
+	WHERE status <> 'deleted' AND project_coordinate(lng, lat) <@ ` + boundsSQL + `
+	` + nearestFirstSQL + `
+) AS stores`
+
+// goodsStoresByDistanceSQL selects a superset of the stores that satisfy hasGoodsSQL.
+const goodsStoresByDistanceSQL = `(
+	SELECT store_id, location <-> ` + centerSQL + ` AS distance
+	FROM store_goods_search
+	WHERE location <@ ` + boundsSQL + ` AND grams @@ @gram_query::text::tsquery
+	` + nearestFirstSQL + `
+) AS candidates` + JoinByIDSQL
 
 const areaClausesSQL = `
-		AND ` + isInBoundsSQL + `
 		AND (coalesce(cardinality(@categories::text[]), 0) = 0 OR categories && @categories)
 		AND (coalesce(cardinality(@geohash_prefixes::text[]), 0) = 0 OR geohash ^@ ANY(@geohash_prefixes))
 		AND (NOT @is_open_now OR ` + isOpenSQL + `)
 	ORDER BY distance
 	LIMIT @candidate_count`
-
-// buildByDistanceSQL returns the subquery for the stores that satisfy indexCondition, nearest first.
-// Its limit is no limit, but the planner cannot tell. It therefore chooses the nearest-neighbour scan,
-// and keeps the other filters outside, where their estimates cannot change that choice.
-func buildByDistanceSQL(indexCondition string) string {
-	return `(
-		SELECT *, project_coordinate(lng, lat) <-> project_coordinate(@center_lng, @center_lat) AS distance
-		FROM stores
-		WHERE status <> 'deleted' AND ` + indexCondition + `
-		ORDER BY distance
-		LIMIT (SELECT NULL::bigint)
-	)`
-}
 
 // ListStoresInArea returns the 200 visible stores that match filter and are nearest the centre of
 // its bounds, nearest first.
@@ -80,14 +87,15 @@ func (s *Service) ListNearestStores(
 func (s *Service) selectNearest(
 	ctx context.Context, viewer access.Viewer, filter AreaFilter, center orb.Point, limit int,
 ) (Area, error) {
-	indexCondition := isInBoundsSQL
+	source, clauses := storesByDistanceSQL, areaClausesSQL
+	goodsKey := textnorm.BuildKey(filter.Goods)
 	var goodsPatterns []string
-	if goodsKey := textnorm.BuildKey(filter.Goods); goodsKey != "" {
-		// For rare goods, the location index would have to visit every store within the bounds.
-		indexCondition, goodsPatterns = hasGoodsSQL, postgres.BuildSubstringPatterns(goodsKey)
+	if goodsKey != "" {
+		source, clauses = goodsStoresByDistanceSQL, " AND "+hasGoodsSQL+areaClausesSQL
+		goodsPatterns = postgres.BuildSubstringPatterns(goodsKey)
 	}
 
-	candidates, err := s.selectSummariesFrom(ctx, s.Pool, buildByDistanceSQL(indexCondition), areaClausesSQL,
+	candidates, err := s.SelectSummaries(ctx, s.Pool, source, clauses,
 		viewer.BindArgs(pgx.NamedArgs{
 			"west":             filter.Bounds.Left(),
 			"south":            filter.Bounds.Bottom(),
@@ -97,6 +105,7 @@ func (s *Service) selectNearest(
 			"geohash_prefixes": filter.GeohashPrefixes,
 			"is_open_now":      filter.IsOpenNow,
 			"goods_patterns":   goodsPatterns,
+			"gram_query":       postgres.BuildGramQuery(goodsKey),
 			"center_lng":       center.Lon(),
 			"center_lat":       center.Lat(),
 			"candidate_count":  limit + extraCandidateCount,
@@ -105,14 +114,13 @@ func (s *Service) selectNearest(
 		return Area{}, err
 	}
 
+	for index := range candidates {
+		candidate := &candidates[index]
+		candidate.distanceMeters = geo.DistanceHaversine(center, orb.Point{candidate.Lng, candidate.Lat})
+	}
 	slices.SortStableFunc(candidates, func(first, second Summary) int {
-		return cmp.Compare(first.measureDistance(center), second.measureDistance(center))
+		return cmp.Compare(first.distanceMeters, second.distanceMeters)
 	})
 	area := Area{Stores: candidates[:min(len(candidates), limit)], HasMore: len(candidates) > limit}
 	return area, s.SetMatchedGoods(ctx, viewer, area.Stores, goodsPatterns)
-}
-
-// measureDistance returns the haversine distance to point in metres.
-func (s *Summary) measureDistance(point orb.Point) float64 {
-	return geo.DistanceHaversine(point, orb.Point{s.Lng, s.Lat})
 }

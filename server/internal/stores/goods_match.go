@@ -16,13 +16,13 @@ import (
 // isTagMatchableSQL excludes hidden tags for every viewer, because a match cannot be marked as hidden.
 var isTagMatchableSQL = "goods_tags.status = 'active' AND " + access.GoodsTagVisibleSQL
 
-// hasGoodsSQL uses arrays to fix the order of the lookups: labels, their tags, then those stores.
-var hasGoodsSQL = `id = ANY(ARRAY(
-	SELECT store_id
+// hasGoodsSQL is a scalar subquery because the planner could turn EXISTS into a scan of every tag.
+var hasGoodsSQL = `(
+	SELECT true
 	FROM goods_tags
-	WHERE label_key = ANY(ARRAY(SELECT label_key FROM goods_labels WHERE label_key LIKE ANY(@goods_patterns)))
-		AND ` + isTagMatchableSQL + `
-))`
+	WHERE goods_tags.store_id = stores.id AND label_key LIKE ANY(@goods_patterns) AND ` + isTagMatchableSQL + `
+	LIMIT 1
+)`
 
 // GoodsMatch is a goods tag that a search or filter matched, with its latest stock report.
 type GoodsMatch struct {

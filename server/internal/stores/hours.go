@@ -21,8 +21,9 @@ const (
 
 // The "open now" filter and OpenState both use the is_open function of the database.
 const (
-	isOpenSQL           = `is_open(stores.open_minutes, @now::timestamptz AT TIME ZONE stores.time_zone)`
-	nextChangeSQL       = `find_next_open_change(stores.open_minutes, @now::timestamptz AT TIME ZONE stores.time_zone)`
+	localTimeColumnSQL  = `@now::timestamptz AT TIME ZONE time_zone AS local_time`
+	isOpenSQL           = `is_open(stores.open_bounds, stores.local_time)`
+	nextChangeSQL       = `find_next_open_change(stores.open_bounds, stores.local_time)`
 	openStateColumnsSQL = isOpenSQL + `, ` + nextChangeSQL + `, ` + nextChangeSQL + ` AT TIME ZONE stores.time_zone`
 )
 
@@ -58,7 +59,7 @@ func checkOpeningHours(validator *validation.Validator, openingHours []DailyHour
 	return sorted
 }
 
-// buildOpenMinutes returns the value of stores.open_minutes. Repeating each period in the adjacent
+// buildOpenMinutes returns the argument of list_open_bounds. Repeating each period in the adjacent
 // weeks covers a Sunday night that ends on Monday, and a next opening in the following week.
 func buildOpenMinutes(openingHours []DailyHours) (pgtype.Multirange[pgtype.Range[int]], error) {
 	var openMinutes pgtype.Multirange[pgtype.Range[int]]

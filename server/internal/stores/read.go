@@ -13,7 +13,14 @@ import (
 	"degul.app/server/internal/postgres"
 )
 
-// summaryColumnsSQL lists the columns in the order of Summary.listScanTargets. It needs @now.
+// TableSQL is the stores table with the local_time column that a Summary needs. It uses @now.
+const TableSQL = `(SELECT *, ` + localTimeColumnSQL + ` FROM stores) AS stores`
+
+// JoinByIDSQL continues a FROM clause that has a store_id column with that row of TableSQL.
+// LIMIT 1 makes the join a nested loop, which keeps the order and stops when the page is full.
+const JoinByIDSQL = ` CROSS JOIN LATERAL (SELECT * FROM ` + TableSQL + ` WHERE id = store_id LIMIT 1) AS stores`
+
+// summaryColumnsSQL lists columns of TableSQL in the order of Summary.listScanTargets.
 const summaryColumnsSQL = `
 	stores.id, stores.name, stores.categories, stores.image_ids[1], stores.lat, stores.lng,
 	stores.address, stores.tags, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
@@ -43,7 +50,7 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 			stores.geohash, stores.post_count, stores.store_post_count, stores.rating_counts,
 			stores.opening_hours, stores.time_zone, stores.hidden_reason, stores.updated_at,
 			EXISTS (SELECT FROM saved_stores WHERE user_id = @viewer_id AND store_id = @store_id)
-		FROM stores
+		FROM `+TableSQL+`
 		JOIN users ON users.id = stores.owner_id
 		WHERE stores.id = @store_id AND `+access.StoreVisibleSQL,
 		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID, "now": s.Now()}),
@@ -67,7 +74,7 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 func (s *Service) ListStoresByOwner(
 	ctx context.Context, viewer access.Viewer, ownerID uuid.UUID, page pagination.Request,
 ) (pagination.Page[Summary], error) {
-	rows, err := s.SelectSummaries(ctx, s.Pool, " AND owner_id = @owner_id"+NewestPageSQL,
+	rows, err := s.SelectSummaries(ctx, s.Pool, TableSQL, " AND owner_id = @owner_id"+NewestPageSQL,
 		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"owner_id": ownerID})))
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
@@ -94,30 +101,26 @@ func GetMetadata(
 	return store, err
 }
 
-// SelectSummaries returns the visible stores that clauses select. clauses continues the WHERE
-// clause, and may use @now.
+// SelectSummaries returns the visible stores that clauses select. source is a FROM clause that has
+// the columns of TableSQL, and clauses continues the WHERE clause.
 func (s *Service) SelectSummaries(
-	ctx context.Context, querier postgres.Querier, clauses string, args pgx.NamedArgs,
-) ([]Summary, error) {
-	return s.selectSummariesFrom(ctx, querier, "stores", clauses, args)
-}
-
-// selectSummariesFrom is SelectSummaries on source, which has the columns of the stores table.
-func (s *Service) selectSummariesFrom(
 	ctx context.Context, querier postgres.Querier, source, clauses string, args pgx.NamedArgs,
 ) ([]Summary, error) {
 	args["now"] = s.Now()
 	rows, err := querier.Query(ctx, `
 		SELECT `+summaryColumnsSQL+`
-		FROM `+source+` AS stores
+		FROM `+source+`
 		WHERE `+access.StoreVisibleSQL+clauses,
 		args)
 	if err != nil {
 		return nil, fmt.Errorf("select stores: %w", err)
 	}
+
+	var summary Summary
+	scanTargets := summary.listScanTargets()
 	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (Summary, error) {
-		var summary Summary
-		err := row.Scan(summary.listScanTargets()...)
+		summary = Summary{}
+		err := row.Scan(scanTargets...)
 		return summary, err
 	})
 }

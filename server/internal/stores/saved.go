@@ -48,7 +48,7 @@ func (s *Service) ListSavedStores(
 	rows, err := s.Pool.Query(ctx, `
 		SELECT `+summaryColumnsSQL+`, saved_stores.created_at
 		FROM saved_stores
-		JOIN stores ON stores.id = saved_stores.store_id AND `+access.StoreVisibleSQL+`
+		JOIN `+TableSQL+` ON stores.id = saved_stores.store_id AND `+access.StoreVisibleSQL+`
 		WHERE saved_stores.user_id = @viewer_id
 			AND (saved_stores.created_at, stores.id) < (@cursor_time, @cursor_id)
 		ORDER BY saved_stores.created_at DESC, stores.id DESC

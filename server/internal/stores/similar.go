@@ -24,13 +24,14 @@ const (
 func (s *Service) ListSimilarStores(
 	ctx context.Context, viewer access.Viewer, point orb.Point, name string,
 ) ([]Summary, error) {
-	area, err := s.ListStoresInArea(ctx, viewer, AreaFilter{Bounds: geo.NewBoundAroundPoint(point, similarStoreRadiusMeters)})
+	filter := AreaFilter{Bounds: geo.NewBoundAroundPoint(point, similarStoreRadiusMeters)}
+	area, err := s.selectNearest(ctx, viewer, filter, point, maxAreaStoreCount)
 	if err != nil {
 		return nil, err
 	}
 
 	similar := slices.DeleteFunc(area.Stores, func(store Summary) bool {
-		return store.measureDistance(point) > similarStoreRadiusMeters || !areNamesSimilar(store.Name, name)
+		return store.distanceMeters > similarStoreRadiusMeters || !areNamesSimilar(store.Name, name)
 	})
 	return similar[:min(len(similar), maxSimilarStoreCount)], nil
 }

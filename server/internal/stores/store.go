@@ -51,6 +51,8 @@ type Summary struct {
 	// MatchedGoods and MatchedTag are what a search or a goods filter matched, if anything.
 	MatchedGoods *GoodsMatch
 	MatchedTag   string
+	// distanceMeters is the ground distance from the centre of an Area.
+	distanceMeters float64
 }
 
 // Store is a complete store. Phone and Website are empty if the owner gave none.

@@ -61,10 +61,10 @@ func (s *Service) UpdateStore(ctx context.Context, viewer access.Viewer, storeID
 const (
 	inputColumnsSQL = `
 		name, name_key, search_key, categories, description, tags, image_ids, phone, website,
-		lat, lng, geohash, address, time_zone, opening_hours, open_minutes, updated_at`
+		lat, lng, geohash, address, time_zone, opening_hours, open_bounds, updated_at`
 	inputValuesSQL = `
 		@name, @name_key, @search_key, @categories, @description, @tags, @image_ids, @phone, @website,
-		@lat, @lng, @geohash, @address, @time_zone, @opening_hours, @open_minutes, @now`
+		@lat, @lng, @geohash, @address, @time_zone, @opening_hours, list_open_bounds(@open_minutes), @now`
 
 	insertStoreSQL = `
 		INSERT INTO stores (id, owner_id, created_at, ` + inputColumnsSQL + `)
