@@ -82,23 +82,6 @@ func (b *Bus) sendBatch(ctx context.Context, outgoing batch) error {
 	return b.redis.Publish(ctx, RedisChannel, payload).Err()
 }
 
-// receiveBatches relies on go-redis to reconnect and subscribe again after an outage.
-func (b *Bus) receiveBatches(ctx context.Context) {
-	subscription := b.redis.Subscribe(ctx, RedisChannel)
-	context.AfterFunc(ctx, func() { subscription.Close() })
-
-	for message := range subscription.Channel() {
-		var incoming batch
-		if err := json.Unmarshal([]byte(message.Payload), &incoming); err != nil {
-			b.logger.ErrorContext(ctx, "events of another instance not decoded", "error", err)
-			continue
-		}
-		if incoming.InstanceID != b.instanceID {
-			b.deliverAll(incoming.Events)
-		}
-	}
-}
-
 func (b *Bus) deliverAll(events []Event) {
 	for _, event := range events {
 		b.deliver(event)

@@ -24,7 +24,12 @@ import (
 	"degul.app/server/internal/postgres"
 )
 
-const maxAttemptCount = 5
+const (
+	maxAttemptCount = 5
+	// beginSQL makes PostgreSQL release the row locks of an instance whose host is lost. It would
+	// otherwise hold them until TCP keepalive fails, by default after two hours.
+	beginSQL = `BEGIN; SET LOCAL idle_in_transaction_session_timeout = '10s'`
+)
 
 // Tx is an open write transaction.
 type Tx struct {
@@ -100,7 +105,7 @@ func (r *Runner) RunAs(ctx context.Context, viewer access.Viewer, write func(tx 
 
 func (r *Runner) runAttempt(ctx context.Context, write func(tx *Tx) error) error {
 	tx := Tx{events: map[events.Event]bool{}}
-	err := pgx.BeginFunc(ctx, r.Pool, func(databaseTx pgx.Tx) error {
+	err := pgx.BeginTxFunc(ctx, r.Pool, pgx.TxOptions{BeginQuery: beginSQL}, func(databaseTx pgx.Tx) error {
 		tx.Querier = databaseTx
 		return write(&tx)
 	})
