@@ -1,0 +1,40 @@
+package apitest
+
+import (
+	"bytes"
+	"image"
+	"net/http"
+	"testing"
+)
+
+func TestUploadImage_RejectsHugeDimensionsInHeaderOfSmallFile(t *testing.T) {
+	t.Parallel()
+	const startOfFrameMarker, dimensionsOffset = "\xff\xc0", 5
+	member := newTestServer(t).createMember(t)
+	file := encodeJPEG(t, 8, 8)
+	copy(file[bytes.Index(file, []byte(startOfFrameMarker))+dimensionsOffset:], "\xff\xff\xff\xff")
+
+	response := member.sendFile(t, "file", file)
+
+	assertProblem(t, response, http.StatusRequestEntityTooLarge, "image_too_large")
+}
+
+func TestUploadImage_RejectsTruncatedPNG(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	file := encodePNG(t, image.NewRGBA(image.Rect(0, 0, 400, 400)))
+
+	response := member.sendFile(t, "file", file[:len(file)/2])
+
+	assertProblem(t, response, http.StatusUnprocessableEntity, "image_corrupt")
+}
+
+func TestUploadImage_RejectsTruncatedMultipartBody(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t).withHeader("Content-Type", "multipart/form-data; boundary=a")
+	body := append([]byte("--a\r\nContent-Disposition: form-data; name=file\r\n\r\n"), encodeJPEG(t, 8, 8)...)
+
+	response := member.post(t, "/media", body)
+
+	assertRefusalNames(t, response, "incomplete")
+}
