@@ -3,12 +3,20 @@ import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { openScene, waitUntilStable } from './openScene';
 import { listScenes } from './scenes';
-import { listStates } from './states';
+import { enlargeFonts, listStates } from './states';
 
 const phones = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
+
+async function captureBothThemes(page, variant, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilStable(page);
+    await page.screenshot({ path: `screenshots/${variant}-${colorScheme}/${name}.png` });
+  }
+}
 
 function describeVariant(language, { viewport, insets }) {
   const variant = `${language}-${viewport.width}`;
@@ -27,12 +35,14 @@ function describeVariant(language, { viewport, insets }) {
             insets,
           );
 
-          for (const colorScheme of ['light', 'dark']) {
-            await page.emulateMedia({ colorScheme });
+          await captureBothThemes(page, variant, `${scene.name}.${state}`);
+          if (state === 'loaded') {
+            await page.context().setOffline(true);
+            await captureBothThemes(page, variant, `${scene.name}.offline`);
+            await page.context().setOffline(false);
             await waitUntilStable(page);
-            await page.screenshot({
-              path: `screenshots/${variant}-${colorScheme}/${scene.name}.${state}.png`,
-            });
+            await enlargeFonts(page);
+            await captureBothThemes(page, variant, `${scene.name}.large-font`);
           }
 
           expect(consoleErrors).toEqual([]);

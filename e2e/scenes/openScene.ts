@@ -11,12 +11,13 @@ export async function waitUntilStable(page: Page): Promise<void> {
   await expect
     .poll(
       async () => {
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         const content = await page.content();
         const isUnchanged = content === previousContent;
         previousContent = content;
         return isUnchanged;
       },
-      { intervals: [300] },
+      { intervals: [200] },
     )
     .toBe(true);
 }
@@ -37,7 +38,9 @@ export async function openScene(
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await interceptRequests(page, apiUrl, scene, state);
+  if (state !== 'loaded') {
+    await interceptRequests(page, apiUrl, scene, state);
+  }
   await page.goto(`/${query}`);
   await page.getByRole('tablist').waitFor();
   for (const step of scene.steps) {

@@ -2,15 +2,14 @@ import type { Page, Route } from '@playwright/test';
 
 import type { Scene } from './scenes';
 
-export type SceneState =
-  'loaded' | 'loading' | 'empty' | 'error' | 'offline' | 'longest-text' | 'large-font';
+export type SceneState = 'loaded' | 'loading' | 'empty' | 'error' | 'longest-text';
 
 /** The length limit of each text field in a response. */
 const maxLengths: Record<string, number> = {
   nickname: 16,
   name: 40,
   text: 300,
-  excerpt: 300,
+
   address: 200,
   description: 1000,
   label: 20,
@@ -18,7 +17,7 @@ const maxLengths: Record<string, number> = {
 
 export function listStates(scene: Scene): SceneState[] {
   const dataStates: SceneState[] = scene.dataPath ? ['loading', 'empty', 'error'] : [];
-  return ['loaded', ...dataStates, 'offline', 'longest-text', 'large-font'];
+  return ['loaded', ...dataStates, 'longest-text'];
 }
 
 async function respondWithLongestText(route: Route): Promise<void> {

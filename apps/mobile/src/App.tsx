@@ -15,6 +15,7 @@ import { ServicesContext } from './services/context';
 import type { Services } from './services/types';
 import { SessionProvider } from './startup/SessionProvider';
 import { useStartup } from './startup/useStartup';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 interface AppProps {
   services: Services;
@@ -36,23 +37,25 @@ export function App({ services, initialState }: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            onError={(error) => services.crashReporter.reportError(error)}
-            onReset={discardCrashedState}
-          >
-            <ServicesContext value={services}>
-              <QueryClientProvider client={queryClient}>
-                <SessionProvider>
-                  <RealtimeProvider>
-                    <RootNavigator initialState={initialState} />
-                  </RealtimeProvider>
-                </SessionProvider>
-              </QueryClientProvider>
-            </ServicesContext>
-          </ErrorBoundary>
-        </KeyboardProvider>
+        <ThemeProvider>
+          <KeyboardProvider>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={(error) => services.crashReporter.reportError(error)}
+              onReset={discardCrashedState}
+            >
+              <ServicesContext value={services}>
+                <QueryClientProvider client={queryClient}>
+                  <SessionProvider>
+                    <RealtimeProvider>
+                      <RootNavigator initialState={initialState} />
+                    </RealtimeProvider>
+                  </SessionProvider>
+                </QueryClientProvider>
+              </ServicesContext>
+            </ErrorBoundary>
+          </KeyboardProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

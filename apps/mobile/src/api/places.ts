@@ -1,7 +1,6 @@
 import { type Place, reverseGeocode, suggestPlaces } from '@degul/api-client';
 import {
   keepPreviousData,
-  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -29,16 +28,20 @@ async function fetchAddress({ lat, lng }: Coordinate): Promise<string> {
   return (await reverseGeocode({ query: { lat, lng } })).data.address;
 }
 
-export function useAddressQuery(coordinate: Coordinate | undefined): UseQueryResult<string> {
-  return useQuery({
-    queryKey: ['address', coordinate?.lat, coordinate?.lng],
-    queryFn: coordinate ? () => fetchAddress(coordinate) : skipToken,
-  });
+export interface AddressLookup {
+  address: string;
+  /** The address of `savedCoordinate`, which shows whether a saved address was automatic. */
+  savedPinAddress: string | undefined;
 }
 
 /** A mutation, because a lookup follows one movement of the pin and only the latest one reports. */
-export function useAddressLookupMutation(): UseMutationResult<string, Error, Coordinate> {
+export function useAddressLookupMutation(
+  savedCoordinate: Coordinate | undefined,
+): UseMutationResult<AddressLookup, Error, Coordinate> {
   return useMutation({
-    mutationFn: fetchAddress,
+    mutationFn: async (coordinate) => ({
+      address: await fetchAddress(coordinate),
+      savedPinAddress: savedCoordinate && (await fetchAddress(savedCoordinate)),
+    }),
   });
 }

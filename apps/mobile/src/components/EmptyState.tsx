@@ -6,16 +6,31 @@ import { AppText } from './AppText';
 import { EmptyCapsule } from './EmptyCapsule';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Row } from './Row';
 
 interface EmptyStateProps {
   title: string;
   message: string;
   /** Replaces the illustration where there is little room, or where it would be too cheerful. */
   icon?: IconName;
+  /** Lays the state out as one row without a picture, for a collapsed sheet. */
+  isInline?: boolean;
   action?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ title, message, icon, isInline, action }: EmptyStateProps): ReactNode {
+  if (isInline) {
+    return (
+      <Row gap="md">
+        <View style={styles.inlineTexts}>
+          <AppText weight="bold">{title}</AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </View>
+        {action}
+      </Row>
+    );
+  }
+
   return (
     <View style={[styles.container, !icon && styles.illustrated]}>
       {icon ? <IconTile icon={icon} tone="neutral" size={48} /> : <EmptyCapsule />}
@@ -33,7 +48,13 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  container: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xl,
+  },
   illustrated: { gap: spacing.lg, paddingTop: '14%' },
   texts: { gap: spacing.xs, maxWidth: '100%' },
+  inlineTexts: { flex: 1 },
 });

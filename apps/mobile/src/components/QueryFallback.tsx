@@ -11,15 +11,17 @@ interface QueryFallbackProps {
   query: QueryState;
   /** Defaults to rows with an avatar. */
   skeleton?: ReactNode;
+  isInline?: boolean;
 }
 
 /** The offline, error or loading state of a query that has no data. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+export function QueryFallback({ query, skeleton, isInline }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
 
   if (query.isPaused) {
     return (
       <EmptyState
+        isInline={isInline}
         icon="cloud-offline-outline"
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
@@ -29,6 +31,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   if (query.isError) {
     return (
       <EmptyState
+        isInline={isInline}
         icon="alert-circle-outline"
         title={t('states.errorTitle')}
         message={t('states.errorMessage')}

@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors, isDark }) => ({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceSubtle },
-  target: { flex: 1, padding: 3 },
+  target: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -25,22 +25,17 @@ export function StackHeader({ title, isForm, action, offlineHint }: StackHeaderP
   return (
     <>
       <Row style={styles.header}>
-        <View style={[styles.leading, { width: actionWidth }]}>
+        <View style={[styles.side, styles.leading]}>
           <IconButton
             icon={isForm ? 'close' : 'chevron-back'}
             label={t(isForm ? 'common.close' : 'common.back')}
             onPress={() => navigation.goBack()}
           />
         </View>
-        <AppText
-          role="heading"
-          variant="heading"
-          align="center"
-          numberOfLines={1}
-          style={styles.title}
-        >
+        <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
           {title}
         </AppText>
+        <View style={[styles.side, { minWidth: actionWidth }]} />
         <View
           style={styles.action}
           onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
@@ -55,8 +50,8 @@ export function StackHeader({ title, isForm, action, offlineHint }: StackHeaderP
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
-  // As wide as the action, which centres the title, but it gives way to a long title.
-  leading: { flexShrink: 100, minWidth: sizes.touchTarget, alignItems: 'flex-start' },
-  title: { flexGrow: 1 },
-  action: { minWidth: sizes.touchTarget },
+  // Equal sides centre the title for as long as it fits between them.
+  side: { flex: 1 },
+  leading: { minWidth: sizes.touchTarget, alignItems: 'flex-start' },
+  action: { position: 'absolute', right: spacing.gutter },
 });

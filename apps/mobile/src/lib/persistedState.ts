@@ -4,6 +4,8 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 export interface PersistedState {
   /** Loads the state from `storage` and saves each later change there. */
   restoreState: (storage: StateStorage) => Promise<void>;
+  /** False if the storage could not be read. */
+  isRestored: () => boolean;
   resetState: () => void;
 }
 
@@ -35,6 +37,7 @@ export function createPersistedState<State>(
       state.persist.setOptions({ storage: createJSONStorage(() => storage) });
       await state.persist.rehydrate();
     },
+    isRestored: () => state.persist.hasHydrated(),
     resetState: () => void state.setState(initialState, true),
   });
 }

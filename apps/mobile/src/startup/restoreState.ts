@@ -1,6 +1,6 @@
 import { restoreCache } from '../api/persistedCache';
 import { discardIncompleteSession, useSession } from '../auth/session';
-import { reconcileDraftImages } from '../features/compose/postDrafts';
+import { reconcileDraftImages, usePostDrafts } from '../features/compose/postDrafts';
 import type { Services } from '../services/types';
 import { accountStates, deviceStates } from './persistedStates';
 
@@ -14,6 +14,8 @@ export async function restoreState({
     ...[...deviceStates, ...accountStates].map((state) => state.restoreState(keyValueStorage)),
   ]);
   discardIncompleteSession();
-  reconcileDraftImages(imageFiles);
+  if (usePostDrafts.isRestored()) {
+    reconcileDraftImages(imageFiles);
+  }
   await restoreCache(keyValueStorage);
 }

@@ -1,5 +1,5 @@
-import { darkTheme, lightTheme, type Theme } from '@degul/theme';
-import { useColorScheme } from 'react-native';
+import { lightTheme, type Theme } from '@degul/theme';
+import { createContext, use } from 'react';
 
 import { createPersistedState } from '../lib/persistedState';
 
@@ -9,10 +9,8 @@ export const useThemePreference = createPersistedState<{ preference: ThemePrefer
   preference: 'system',
 });
 
-export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const { preference } = useThemePreference();
+export const ThemeContext = createContext(lightTheme);
 
-  const scheme = preference === 'system' ? systemScheme : preference;
-  return scheme === 'dark' ? darkTheme : lightTheme;
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }

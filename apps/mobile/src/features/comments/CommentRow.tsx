@@ -49,13 +49,12 @@ export function CommentRow({
     );
   }
 
-  const nameSuffix = (
+  const badges = (
     <>
       {comment.authorId === post.authorId && <Badge isSmall text={t('comments.author')} />}
       {comment.authorId === post.store?.ownerId && (
         <Badge isSmall tone="accent" text={t('comments.owner')} />
       )}
-      <AgeText time={comment.createdAt} isEdited={comment.editedAt !== undefined} />
     </>
   );
   const getMenuItems = (): MenuItem[] =>
@@ -67,7 +66,8 @@ export function CommentRow({
       <Byline
         author={comment.author}
         avatarSize={isReply ? replyAvatarSize : avatarSize}
-        nameSuffix={nameSuffix}
+        badges={badges}
+        age={<AgeText time={comment.createdAt} isEdited={comment.editedAt !== undefined} />}
         menu={<MoreButton label={t('comments.options')} getItems={getMenuItems} />}
       >
         <HiddenBadge content={comment} />

@@ -53,5 +53,5 @@ export function ComposeToolbar({
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexWrap: 'wrap' },
+  chips: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function NearestStores({ goods, origin }: { goods: string; origin: Coordi
   const storesQuery = useNearestStoresQuery(goods, origin);
 
   if (!storesQuery.data) {
-    return <QueryFallback query={storesQuery} skeleton={<StoreListSkeleton />} />;
+    return <QueryFallback isInline query={storesQuery} skeleton={<StoreListSkeleton />} />;
   }
 
   const stores = storesQuery.data.items;

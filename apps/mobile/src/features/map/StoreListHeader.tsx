@@ -38,7 +38,7 @@ export function StoreListHeader({
       onPress={onPress}
       style={styles.header}
     >
-      <AppText variant="heading" numberOfLines={1} style={styles.title}>
+      <AppText variant="heading" style={styles.title}>
         {getTitle()}
       </AppText>
       {isUpdating && <ActivityIndicator aria-hidden color={colors.primaryText} />}

@@ -49,7 +49,7 @@ export function StoreListSheet({
   const emptyState = goods ? (
     <NearestStores goods={goods} origin={distanceOrigin} />
   ) : (
-    <EmptyState icon="map-outline" title={t('map.emptyTitle')} message={t('map.emptyMessage')} />
+    <EmptyState isInline title={t('map.emptyTitle')} message={t('map.emptyMessage')} />
   );
 
   return (
@@ -76,7 +76,11 @@ export function StoreListSheet({
         keyExtractor={(row) => row.store.id}
         renderItem={({ item }) => <StoreRow {...item} />}
         ListEmptyComponent={
-          area ? emptyState : <QueryFallback query={areaQuery} skeleton={<StoreListSkeleton />} />
+          area ? (
+            emptyState
+          ) : (
+            <QueryFallback isInline query={areaQuery} skeleton={<StoreListSkeleton />} />
+          )
         }
         contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + tabBarClearance }}
       />

@@ -37,7 +37,7 @@ export function PostHeader({ post, onDeleted }: PostHeaderProps): ReactNode {
     <Byline
       author={post.author}
       store={publishingStore}
-      nameSuffix={<AgeText time={post.createdAt} isEdited={post.editedAt !== undefined} />}
+      age={<AgeText time={post.createdAt} isEdited={post.editedAt !== undefined} />}
       menu={<MoreButton label={t('post.options')} getItems={getMenuItems} />}
     >
       <Row>

@@ -16,8 +16,9 @@ interface BylineProps {
   /** Shown and opened in place of the author. */
   store?: StoreReference;
   avatarSize?: number;
-  /** Follows the name on its line. */
-  nameSuffix?: ReactNode;
+  /** These two follow the name. With badges, they may wrap below it. */
+  badges?: ReactNode;
+  age?: ReactNode;
   menu: ReactNode;
   /** Shown below the name. */
   children?: ReactNode;
@@ -28,7 +29,8 @@ export function Byline({
   author,
   store,
   avatarSize = sizes.touchTarget,
-  nameSuffix,
+  badges,
+  age,
   menu,
   children,
 }: BylineProps): ReactNode {
@@ -59,7 +61,7 @@ export function Byline({
         />
       </Pressable>
       <View style={[styles.details, { minHeight: avatarSize }]}>
-        <Row wrap gap="xs" rowGap={0}>
+        <Row wrap={badges !== undefined} gap="xs" rowGap={0}>
           {name ? (
             <Touchable
               role="link"
@@ -77,7 +79,10 @@ export function Byline({
               {t('common.deletedUser')}
             </AppText>
           )}
-          {nameSuffix}
+          <Row gap="xs">
+            {badges}
+            {age}
+          </Row>
         </Row>
         {children}
       </View>
@@ -88,5 +93,5 @@ export function Byline({
 
 const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: 2 },
-  name: { maxWidth: '100%' },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

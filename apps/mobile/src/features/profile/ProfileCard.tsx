@@ -2,6 +2,7 @@ import type { Author } from '@degul/api-client';
 import { spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -16,12 +17,14 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ author, subtitle, action, children }: ProfileCardProps): ReactNode {
+  const isNarrow = useSafeAreaFrame().width < 360;
+
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <Avatar uri={author.avatarUrl} size={72} />
+        <Avatar uri={author.avatarUrl} size={isNarrow ? 52 : 72} />
         <View style={styles.texts}>
-          <AppText variant="heading" style={styles.nickname}>
+          <AppText variant="heading" style={!isNarrow && styles.nickname}>
             {author.nickname}
           </AppText>
           <AppText variant="caption" color="textSecondary">

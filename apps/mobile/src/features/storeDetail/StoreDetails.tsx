@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ExpandableText } from '../../components/ExpandableText';
 import { Icon } from '../../components/Icon';
 import { openSheet } from '../../components/overlays/sheetState';
 import { Row } from '../../components/Row';
@@ -26,7 +27,7 @@ export function StoreDetails({ store }: { store: Store }): ReactNode {
 
   return (
     <>
-      {store.description !== '' && <AppText selectable>{store.description}</AppText>}
+      {store.description !== '' && <ExpandableText text={store.description} />}
       {store.tags.length > 0 && (
         <AppText variant="caption" color="textSecondary">
           {store.tags.map((tag) => `#${tag}`).join('  ')}

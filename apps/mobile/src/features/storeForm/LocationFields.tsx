@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAddressLookupMutation, useAddressQuery } from '../../api/places';
+import { type AddressLookup, useAddressLookupMutation } from '../../api/places';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
@@ -36,18 +36,16 @@ export function LocationFields({
   const mapRef = useRef<MapHandle>(null);
   const { field, fieldState } = useController({ control: form.control, name: 'coordinate' });
   const category = getMainCategory(useWatch({ control: form.control, name: 'categories' }));
-  const addressLookup = useAddressLookupMutation();
-  // A saved address counts as automatic if it is the address of the saved pin.
-  const savedPinAddress = useAddressQuery(savedCoordinate).data;
-  const [automaticAddress = savedPinAddress, setAutomaticAddress] = useState<string>();
+  const addressLookup = useAddressLookupMutation(savedCoordinate);
+  const [automaticAddress, setAutomaticAddress] = useState<string>();
 
   const deviceCoordinate = useDeviceCoordinate();
   const center = field.value ?? deviceCoordinate;
   const [initialCamera] = useState(center ? { center, zoom: streetZoom } : capitalCamera);
 
-  function fillAddress(address: string): void {
+  function fillAddress({ address, savedPinAddress }: AddressLookup): void {
     const currentAddress = form.getValues('address');
-    if (isBlank(currentAddress) || currentAddress === automaticAddress) {
+    if (isBlank(currentAddress) || currentAddress === (automaticAddress ?? savedPinAddress)) {
       setAutomaticAddress(address);
       form.setValue('address', address, { shouldDirty: true, shouldValidate: true });
     }
