@@ -21,6 +21,7 @@ import (
 	"degul.app/server/internal/events"
 	"degul.app/server/internal/httpapi"
 	"degul.app/server/internal/jobs"
+	"degul.app/server/internal/metrics"
 	"degul.app/server/internal/moderation"
 	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/ratelimit"
@@ -44,6 +45,7 @@ type App struct {
 	Services httpapi.Services
 	Worker   *jobs.Worker
 	Pool     *pgxpool.Pool
+	Metrics  *metrics.Metrics
 
 	bucket          *blob.Bucket
 	redis           *redis.Client
@@ -61,6 +63,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 
 	logger := dependencies.Logger
 	app.shutdownTimeout = cfg.ShutdownTimeout
+	app.Metrics = metrics.New(app.Pool)
 	app.hub = realtime.NewHub(cfg.WebSocketPingInterval)
 	app.bus = events.NewBus(app.redis, app.hub.BroadcastEvent, logger)
 	app.Worker = jobs.NewWorker(app.Pool, logger, dependencies.Now)
@@ -73,6 +76,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 		Pool:     app.Pool,
 		Hub:      app.hub,
 		Limiter:  ratelimit.NewLimiter(app.redis, logger),
+		Metrics:  app.Metrics,
 		Logger:   logger,
 	})
 	if err != nil {

@@ -18,6 +18,7 @@ import (
 type Config struct {
 	Host               string   `env:"HOST"`
 	Port               uint16   `env:"PORT" envDefault:"4000"`
+	MetricsAddress     string   `env:"METRICS_ADDRESS"`
 	PublicURL          string   `env:"PUBLIC_URL,notEmpty"`
 	DatabaseURL        string   `env:"DATABASE_URL,notEmpty"`
 	RedisURL           string   `env:"REDIS_URL,notEmpty"`

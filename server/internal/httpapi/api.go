@@ -14,6 +14,7 @@ import (
 	"degul.app/server/internal/deletion"
 	"degul.app/server/internal/goods"
 	"degul.app/server/internal/media"
+	"degul.app/server/internal/metrics"
 	"degul.app/server/internal/moderation"
 	"degul.app/server/internal/notifications"
 	"degul.app/server/internal/posts"
@@ -48,5 +49,6 @@ type API struct {
 	Pool    *pgxpool.Pool
 	Hub     *realtime.Hub
 	Limiter *ratelimit.Limiter
+	Metrics *metrics.Metrics
 	Logger  *slog.Logger
 }

@@ -9,10 +9,12 @@ import (
 	"runtime/debug"
 	"time"
 
+	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 )
 
-// logRequests assigns each request an ID. It omits the query string, which holds coordinates and search terms.
+// logRequests assigns each request an ID, and records it in the log and the metrics. It omits the
+// query string, which holds coordinates and search terms.
 func (a *API) logRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		startTime := time.Now()
@@ -22,12 +24,14 @@ func (a *API) logRequests(next http.Handler) http.Handler {
 
 		next.ServeHTTP(recorder, r.WithContext(context.WithValue(r.Context(), middleware.RequestIDKey, requestID)))
 
+		duration := time.Since(startTime)
+		a.Metrics.ObserveRequest(r.Method, chi.RouteContext(r.Context()).RoutePattern(), recorder.Status(), duration)
 		a.Logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
 			slog.String("request_id", requestID),
 			slog.String("method", r.Method),
 			slog.String("path", r.URL.Path),
 			slog.Int("status", recorder.Status()),
-			slog.Duration("duration", time.Since(startTime)),
+			slog.Duration("duration", duration),
 		)
 	})
 }

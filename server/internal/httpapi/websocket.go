@@ -29,7 +29,7 @@ func (a *API) newWebSocketHandler() http.HandlerFunc {
 	}
 	return func(w http.ResponseWriter, r *http.Request) {
 		// Upgrade has sent the response if it fails.
-		if connection, err := upgrader.Upgrade(w, r, nil); err == nil {
+		if connection, err := upgrader.Upgrade(a.Metrics.TrackWebSocket(w), r, nil); err == nil {
 			a.Hub.AddConnection(connection, a.authorizeChannel)
 		}
 	}
