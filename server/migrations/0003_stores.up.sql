@@ -46,7 +46,8 @@ CREATE FUNCTION project_coordinate(lng double precision, lat double precision) R
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN point(lng * 0.8, lat);
 
-CREATE INDEX stores_location_index ON stores USING gist (project_coordinate(lng, lat))
+CREATE INDEX stores_location_index ON stores
+    USING gist (project_coordinate(lng, lat), array_to_tsvector(categories) tsvector_ops (siglen = 16))
     WHERE status <> 'deleted';
 CREATE INDEX stores_newest_index ON stores (created_at, id) WHERE status <> 'deleted';
 CREATE INDEX stores_owner_index ON stores (owner_id, created_at, id) INCLUDE (status) WHERE status <> 'deleted';

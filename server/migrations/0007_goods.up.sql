@@ -25,6 +25,9 @@ CREATE TABLE goods_tags (
     hidden_reason  report_reason,
     UNIQUE (store_id, label_key)
 );
+-- The tags of a store are on different pages, which this index saves a goods filter from reading.
+CREATE INDEX goods_tags_match_index ON goods_tags (store_id)
+    INCLUDE (label_key, id, creator_id, status, label, availability, reported_at) WHERE status = 'active';
 
 CREATE TABLE goods_tag_additions (
     tag_id  uuid NOT NULL REFERENCES goods_tags,

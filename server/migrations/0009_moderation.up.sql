@@ -36,6 +36,7 @@ CREATE TABLE report_groups (
     CHECK ((state = 'open') = (resolved_at IS NULL))
 );
 CREATE UNIQUE INDEX report_groups_open_index ON report_groups (target_type, target_id) WHERE state = 'open';
+CREATE INDEX report_groups_newest_index ON report_groups (created_at, id);
 CREATE INDEX report_groups_state_index ON report_groups (state, created_at, id);
 
 CREATE TABLE reports (

@@ -29,6 +29,9 @@ var counterMismatches = []string{
 	`goods_labels WHERE store_count <> (
 		SELECT count(*) FROM goods_tags JOIN stores ON stores.id = store_id
 		WHERE label_key = goods_labels.label_key AND goods_tags.status = 'active' AND stores.status = 'active')`,
+	`goods_labels WHERE report_count <> (
+		SELECT count(*) FROM stock_reports JOIN goods_tags ON goods_tags.id = tag_id JOIN stores ON stores.id = store_id
+		WHERE label_key = goods_labels.label_key AND goods_tags.status = 'active' AND stores.status = 'active')`,
 }
 
 func (s *testServer) assertCountersEqualRecount(t *testing.T) {

@@ -46,6 +46,7 @@ type Queue struct {
 	OpenCount int
 }
 
+// selectReportGroupsSQL has LIMIT 1 so that the planner looks up each target instead of joining the whole view.
 const selectReportGroupsSQL = `
 	SELECT
 		groups.id, groups.target_type, groups.target_id, groups.state, groups.created_at, groups.resolved_at,
@@ -59,13 +60,12 @@ const selectReportGroupsSQL = `
 			FROM (SELECT reason, count(*) FROM reports WHERE group_id = groups.id GROUP BY reason) AS reasons
 		)
 	FROM report_groups AS groups
-	JOIN moderation_targets AS targets ON targets.type = groups.target_type AND targets.id = groups.target_id
+	CROSS JOIN LATERAL (
+		SELECT * FROM moderation_targets WHERE type = groups.target_type AND id = groups.target_id LIMIT 1
+	) AS targets
 	JOIN users AS authors ON authors.id = targets.author_id
 	LEFT JOIN users AS moderators ON moderators.id = groups.resolved_by
-	WHERE (@state::text IS NULL OR groups.state = @state)
-		AND (groups.created_at, groups.id) < (@cursor_time, @cursor_id)
-	ORDER BY groups.created_at DESC, groups.id DESC
-	LIMIT @row_limit`
+	WHERE (groups.created_at, groups.id) < (@cursor_time, @cursor_id)`
 
 // ListReportGroups returns the groups in state, or in every state if it is nil, newest first.
 // The viewer must be a moderator, and their blocks do not apply.
@@ -76,7 +76,15 @@ func (s *Service) ListReportGroups(
 		return Queue{}, err
 	}
 
-	rows, err := s.Pool.Query(ctx, selectReportGroupsSQL, page.BindArgs(pgx.NamedArgs{"state": state}))
+	// Each case is a separate statement, so that each is planned with its own index.
+	statement := selectReportGroupsSQL
+	if state != nil {
+		statement += " AND groups.state = @state"
+	}
+	rows, err := s.Pool.Query(ctx, statement+`
+		ORDER BY groups.created_at DESC, groups.id DESC
+		LIMIT @row_limit`,
+		page.BindArgs(pgx.NamedArgs{"state": state}))
 	if err != nil {
 		return Queue{}, fmt.Errorf("select report groups: %w", err)
 	}

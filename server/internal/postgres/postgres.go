@@ -5,12 +5,17 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// defaultPoolSize replaces pgx's default of one connection for each core, which a few searches or
+// commits would occupy.
+const defaultPoolSize = 16
 
 // Querier runs statements on a pool or inside a transaction.
 type Querier interface {
@@ -29,6 +34,9 @@ func OpenTracedPool(ctx context.Context, databaseURL string, tracer pgx.QueryTra
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
 	}
 	// JIT compilation takes longer than the queries that it would be applied to.
 	config.ConnConfig.RuntimeParams["jit"] = "off"

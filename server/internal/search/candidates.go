@@ -6,9 +6,11 @@ import (
 	"degul.app/server/internal/access"
 )
 
+const hasTermsSQL = `text_key LIKE ALL(@patterns)`
+
 // candidateSet is the posts that one phase of a search examines.
 type candidateSet struct {
-	// selectSQL selects post_id and the sort column.
+	// selectSQL selects post_id, the sort column, and whether the post may contain the terms.
 	selectSQL string
 	// limitSQL is how many rows after the cursor are examined.
 	limitSQL string
@@ -16,7 +18,7 @@ type candidateSet struct {
 
 // buildScanCandidates returns the first phase: the next posts in sort order.
 func (k sortKey) buildScanCandidates() candidateSet {
-	return candidateSet{limitSQL: "5000", selectSQL: `SELECT post_id, ` + k.column + ` FROM ` + k.table}
+	return candidateSet{limitSQL: "5000", selectSQL: `SELECT post_id, ` + k.column + `, ` + k.mayMatchSQL + ` FROM ` + k.table}
 }
 
 // buildIndexCandidates returns the second phase: the matches of the gram index. Without
@@ -29,13 +31,13 @@ func (k sortKey) buildIndexCandidates() candidateSet {
 			LEFT JOIN post_counters USING (post_id)
 			WHERE build_grams(text_key) @@ @gram_query::text::tsquery
 		)
-		SELECT * FROM matches`}
+		SELECT *, true FROM matches`}
 }
 
 // buildPrefixCandidates returns the candidates of a limited search, which does not use post_search.
 func (k sortKey) buildPrefixCandidates() candidateSet {
 	return candidateSet{limitSQL: "ALL", selectSQL: `
-		SELECT post_id, ` + k.column + `
+		SELECT post_id, ` + k.column + `, true
 		FROM posts
 		JOIN post_counters ON post_id = posts.id
 		WHERE status <> 'deleted' AND ` + buildPrefixSQL("text_key")}
@@ -48,7 +50,7 @@ func (k sortKey) buildPageSQL(candidates candidateSet, rowLimit int) string {
 		SELECT posts.*
 		FROM (
 			SELECT *
-			FROM (` + candidates.selectSQL + `) AS candidates (post_id, sort_value)
+			FROM (` + candidates.selectSQL + `) AS candidates (post_id, sort_value, may_match)
 			WHERE (sort_value, post_id) < (` + k.cursorValueSQL + `, @cursor_id)
 			ORDER BY sort_value DESC, post_id DESC
 			LIMIT ` + candidates.limitSQL + `
@@ -56,9 +58,10 @@ func (k sortKey) buildPageSQL(candidates candidateSet, rowLimit int) string {
 		CROSS JOIN LATERAL (
 			SELECT *
 			FROM posts
-			WHERE id = candidates.post_id AND text_key LIKE ALL(@patterns) AND ` + access.PostVisibleSQL + `
+			WHERE id = candidates.post_id AND ` + hasTermsSQL + ` AND ` + access.PostVisibleSQL + `
 			LIMIT 1
 		) AS posts
+		WHERE may_match
 		ORDER BY sort_value DESC, post_id DESC
 		LIMIT ` + strconv.Itoa(rowLimit)
 }

@@ -29,9 +29,13 @@ func parseQuery(text string) query {
 func (q query) buildArgs(viewer access.Viewer, page pagination.Request) pgx.NamedArgs {
 	return page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
 		"patterns":   q.patterns,
-		"gram_query": postgres.BuildGramQuery(q.terms...),
+		"gram_query": q.buildGramQuery(),
 		"prefix":     strings.Join(q.terms, ""),
 	}))
+}
+
+func (q query) buildGramQuery() string {
+	return postgres.BuildGramQuery(q.terms...)
 }
 
 // buildPrefixSQL returns the condition of a limited search. Its first half matches the prefix index.

@@ -20,6 +20,8 @@ const (
 type sortKey struct {
 	table  string
 	column string
+	// mayMatchSQL rejects what it can from the columns of table, which saves reading those posts.
+	mayMatchSQL string
 	// cursorValueSQL is the cursor's sort value in the type of column.
 	cursorValueSQL string
 	// resultOrderSQL is the same order for posts.SelectPosts.
@@ -31,6 +33,7 @@ var sortKeys = map[Sort]sortKey{
 	SortNewest: {
 		table:          "post_search",
 		column:         "created_at",
+		mayMatchSQL:    hasTermsSQL,
 		cursorValueSQL: "@cursor_time",
 		resultOrderSQL: posts.NewestFirstSQL,
 		buildCursor:    posts.BuildCursor,
@@ -44,6 +47,7 @@ func newCounterSortKey(column string, getCount func(posts.Post) int) sortKey {
 	return sortKey{
 		table:          "post_counters",
 		column:         column,
+		mayMatchSQL:    "true",
 		cursorValueSQL: "@cursor_value::bigint",
 		resultOrderSQL: column + " DESC, posts.id DESC",
 		buildCursor: func(post posts.Post) pagination.Cursor {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/paulmach/orb"
@@ -17,8 +18,7 @@ import (
 const (
 	maxAreaStoreCount    = 200
 	maxNearestStoreCount = 5
-	// extraCandidateCount makes up for the index ordering by planar instead of ground distance.
-	extraCandidateCount = 100
+	minCandidateCount    = 15
 )
 
 var worldBounds = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
@@ -39,37 +39,6 @@ type Area struct {
 	HasMore bool
 }
 
-const (
-	boundsSQL = `box(project_coordinate(@west, @south), project_coordinate(@east, @north))`
-	centerSQL = `project_coordinate(@center_lng, @center_lat)`
-
-	// nearestFirstSQL has no limit, but the planner cannot tell. It therefore chooses the nearest-neighbour
-	// scan, and keeps the other filters outside the subquery, where their estimates cannot change that choice.
-	nearestFirstSQL = `ORDER BY distance LIMIT (SELECT NULL::bigint)`
-)
-
-const storesByDistanceSQL = `(
-	SELECT *, project_coordinate(lng, lat) <-> ` + centerSQL + ` AS distance
-	FROM ` + TableSQL + `
-	WHERE status <> 'deleted' AND project_coordinate(lng, lat) <@ ` + boundsSQL + `
-	` + nearestFirstSQL + `
-) AS stores`
-
-// goodsStoresByDistanceSQL selects a superset of the stores that satisfy hasGoodsSQL.
-const goodsStoresByDistanceSQL = `(
-	SELECT store_id, location <-> ` + centerSQL + ` AS distance
-	FROM store_goods_search
-	WHERE location <@ ` + boundsSQL + ` AND grams @@ @gram_query::text::tsquery
-	` + nearestFirstSQL + `
-) AS candidates` + JoinByIDSQL
-
-const areaClausesSQL = `
-		AND (coalesce(cardinality(@categories::text[]), 0) = 0 OR categories && @categories)
-		AND (coalesce(cardinality(@geohash_prefixes::text[]), 0) = 0 OR geohash ^@ ANY(@geohash_prefixes))
-		AND (NOT @is_open_now OR ` + isOpenSQL + `)
-	ORDER BY distance
-	LIMIT @candidate_count`
-
 // ListStoresInArea returns the 200 visible stores that match filter and are nearest the centre of
 // its bounds, nearest first.
 func (s *Service) ListStoresInArea(ctx context.Context, viewer access.Viewer, filter AreaFilter) (Area, error) {
@@ -87,28 +56,29 @@ func (s *Service) ListNearestStores(
 func (s *Service) selectNearest(
 	ctx context.Context, viewer access.Viewer, filter AreaFilter, center orb.Point, limit int,
 ) (Area, error) {
-	source, clauses := storesByDistanceSQL, areaClausesSQL
 	goodsKey := textnorm.BuildKey(filter.Goods)
 	var goodsPatterns []string
 	if goodsKey != "" {
-		source, clauses = goodsStoresByDistanceSQL, " AND "+hasGoodsSQL+areaClausesSQL
 		goodsPatterns = postgres.BuildSubstringPatterns(goodsKey)
 	}
 
+	// The extra candidates make up for the index ordering by planar instead of ground distance.
+	candidateCount := max(limit*3/2, minCandidateCount)
+	source, clauses := buildAreaSQL(len(filter.Categories) > 0, goodsKey != "")
 	candidates, err := s.SelectSummaries(ctx, s.Pool, source, clauses,
 		viewer.BindArgs(pgx.NamedArgs{
 			"west":             filter.Bounds.Left(),
 			"south":            filter.Bounds.Bottom(),
 			"east":             filter.Bounds.Right(),
 			"north":            filter.Bounds.Top(),
-			"categories":       filter.Categories,
+			"category_query":   strings.Join(filter.Categories, " | "),
 			"geohash_prefixes": filter.GeohashPrefixes,
 			"is_open_now":      filter.IsOpenNow,
 			"goods_patterns":   goodsPatterns,
 			"gram_query":       postgres.BuildGramQuery(goodsKey),
 			"center_lng":       center.Lon(),
 			"center_lat":       center.Lat(),
-			"candidate_count":  limit + extraCandidateCount,
+			"candidate_count":  candidateCount,
 		}))
 	if err != nil {
 		return Area{}, err

@@ -101,7 +101,7 @@ func (s *Service) writeStore(
 		"store_id":      storeID,
 		"name":          input.Name,
 		"name_key":      textnorm.BuildKey(input.Name),
-		"search_key":    buildSearchKey(input),
+		"search_key":    BuildSearchKey(input),
 		"categories":    input.Categories,
 		"description":   input.Description,
 		"tags":          input.Tags,
@@ -120,8 +120,8 @@ func (s *Service) writeStore(
 	return err
 }
 
-// buildSearchKey separates the fields with a space, so that no search term matches across two.
-func buildSearchKey(input Input) string {
+// BuildSearchKey returns stores.search_key. A space separates the fields, so that no term matches across two.
+func BuildSearchKey(input Input) string {
 	keys := []string{textnorm.BuildKey(input.Name), textnorm.BuildKey(input.Address)}
 	for _, tag := range input.Tags {
 		keys = append(keys, textnorm.BuildKey(tag))
