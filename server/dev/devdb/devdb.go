@@ -52,6 +52,14 @@ func (d Database) WithParameter(name, value string) Database {
 	return d
 }
 
+// WithoutParameter returns the same database with a connection parameter removed from its URL.
+func (d Database) WithoutParameter(name string) Database {
+	query := d.url.Query()
+	query.Del(name)
+	d.url.RawQuery = query.Encode()
+	return d
+}
+
 // Name returns the name of the database.
 func (d Database) Name() string {
 	return strings.TrimPrefix(d.url.Path, "/")

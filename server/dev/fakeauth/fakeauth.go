@@ -23,15 +23,19 @@ func NewVerifiers() map[accounts.Provider]auth.Verifier {
 	}
 }
 
-func (verifier) VerifyCredential(_ context.Context, credential auth.Credential) (accounts.Identity, error) {
+// BuildIdentity returns the identity that token signs in.
+func BuildIdentity(token string) accounts.Identity {
 	role := accounts.RoleMember
-	if strings.HasPrefix(credential.Token, "moderator") {
+	if strings.HasPrefix(token, "moderator") {
 		role = accounts.RoleModerator
 	}
 
 	// The hash keeps a long token within the size limit of an index entry.
-	subject := fmt.Sprintf("fake|%x", sha256.Sum256([]byte(credential.Token)))
-	return accounts.Identity{Subject: subject, InitialRole: role}, nil
+	return accounts.Identity{Subject: fmt.Sprintf("fake|%x", sha256.Sum256([]byte(token))), InitialRole: role}
+}
+
+func (verifier) VerifyCredential(_ context.Context, credential auth.Credential) (accounts.Identity, error) {
+	return BuildIdentity(credential.Token), nil
 }
 
 func (verifier) RevokeLink(context.Context, string, *auth.Credential) error {

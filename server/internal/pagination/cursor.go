@@ -32,6 +32,11 @@ func (c Cursor) Time() time.Time {
 	return time.UnixMicro(c.SortValue)
 }
 
+// String returns the value of the cursor parameter for the page after c.
+func (c Cursor) String() string {
+	return encodeCursor(c)
+}
+
 func encodeCursor(cursor Cursor) string {
 	return base64.RawURLEncoding.EncodeToString(
 		[]byte(strconv.FormatInt(cursor.SortValue, 10) + ":" + cursor.ID.String()))
