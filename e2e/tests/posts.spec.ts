@@ -114,3 +114,36 @@ test('an edit shows in the Feed with its mark', async ({ createMember, openApp }
 
   await expect(page.getByRole('article')).toHaveText([/edited.*Got two rare ones!/]);
 });
+
+test('deleting a post from its own screen returns to the Feed', async ({
+  createMember,
+  openApp,
+}) => {
+  const member = await createMember('yuna');
+  await createPost(member);
+  const page = await openApp({ member });
+  await getButton(page, '0 comments').click();
+  await getField(page, 'Write a comment').fill('Unsent');
+
+  await clickButtons(page, 'Post options', 'Delete', 'Delete');
+
+  await expect(getText(page, 'No posts yet — be the first')).toBeVisible();
+});
+
+test('the Feed keeps its position after going back', async ({ createMember, openApp }) => {
+  const member = await createMember('yuna');
+  for (let number = 1; number <= 15; number++) {
+    await createPost(member, { text: `Post ${number}` });
+  }
+  const page = await openApp();
+  await page.getByRole('article').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(getText(page, 'Post 1')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await getText(page, 'Post 1').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, 'Post 1')).toBeInViewport();
+});

@@ -17,6 +17,12 @@ textarea {
   word-break: keep-all;
 }
 
+/* A phone keeps the layout of a covered screen. With display: none, its list would lose its position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #root {
   overflow: clip;
 }

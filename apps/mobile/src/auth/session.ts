@@ -5,7 +5,13 @@ import { createPersistedState } from '../lib/persistedState';
 /** A user who has completed sign-up by choosing a nickname. */
 export type Member = User & { nickname: string };
 
-export const useSession = createPersistedState<{ session: Session | null }>('session', {
+interface SessionState {
+  session: Session | null;
+  /** The user whose session the server ended, until the next sign-in. */
+  expiredUserId?: string;
+}
+
+export const useSession = createPersistedState<SessionState>('session', {
   session: null,
 });
 
@@ -14,7 +20,11 @@ export function getSession(): Session | null {
 }
 
 export function setSession(session: Session | null): void {
-  useSession.setState({ session });
+  useSession.setState({ session, expiredUserId: undefined });
+}
+
+export function expireSession(): void {
+  useSession.setState({ session: null, expiredUserId: getSession()?.user.id });
 }
 
 /** Ignores `user` if its session ended while the request was in progress. */

@@ -1,7 +1,7 @@
 import { refreshSession } from '@degul/api-client';
 import { type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
 
-import { getSession, setSession } from './session';
+import { expireSession, getSession, setSession } from './session';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -27,7 +27,7 @@ async function rotateTokens(refreshToken: string): Promise<void> {
     }
   } catch (error) {
     if (isUnauthorized(error) && isCurrentSession()) {
-      setSession(null);
+      expireSession();
     }
     throw error;
   } finally {
@@ -45,7 +45,7 @@ async function replayAfterRefresh(
     throw error;
   }
   if (request.isReplay) {
-    setSession(null);
+    expireSession();
     throw error;
   }
 

@@ -36,7 +36,12 @@ export function IconButton({
 const useStyles = createStyles(({ colors }) => ({
   button: { alignItems: 'center', borderRadius: radii.pill },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadows.floating,
+  },
   subtle: { backgroundColor: colors.surfaceSubtle },
   tinted: { backgroundColor: colors.primaryTint },
   plain: {},

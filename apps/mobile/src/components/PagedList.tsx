@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PagedQuery } from '../lib/queryState';
 import { useIsOnline } from '../lib/useIsOnline';
+import { OutdatedBanner } from './OutdatedBanner';
 import { showToast } from './overlays/toast';
 import { PagedListFooter } from './PagedListFooter';
 import { QueryFallback } from './QueryFallback';
@@ -18,7 +19,7 @@ interface PagedListProps<Item> extends Pick<
 > {
   ref?: RefObject<FlashListRef<Item> | null>;
   query: PagedQuery<Item>;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
   skeleton?: ReactNode;
   emptyState: ReactNode;
   header?: ReactElement;
@@ -49,6 +50,8 @@ export function PagedList<Item extends { id: string }>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   useScrollToTop(listRef);
+  const isOutdated =
+    isOnline && query.isError && !query.isNextPageError && query.items !== undefined;
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
@@ -66,8 +69,13 @@ export function PagedList<Item extends { id: string }>({
       ref={listRef}
       data={query.items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={header}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <>
+          {header}
+          {isOutdated && <OutdatedBanner onRetry={() => void query.refetch()} />}
+        </>
+      }
       ListEmptyComponent={
         <View style={styles.item}>
           {query.items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}

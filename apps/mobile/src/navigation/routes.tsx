@@ -33,14 +33,16 @@ const tabs = createBottomTabNavigator({
 // A native modal would cover the sheets and toasts, so a form is a card. Fading in suits reduced motion too.
 const formOptions = { animation: 'fade_from_bottom' } as const;
 
+const idPattern = '[0-9a-f-]{36}';
+
 export const rootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
   layout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
   screens: {
     Tabs: { screen: tabs, linking: '' },
-    PostDetail: { screen: PostDetailScreen, linking: 'p/:postId' },
-    StoreDetail: { screen: StoreDetailScreen, linking: 's/:storeId' },
+    PostDetail: { screen: PostDetailScreen, linking: `p/:postId(${idPattern})` },
+    StoreDetail: { screen: StoreDetailScreen, linking: `s/:storeId(${idPattern})` },
     Compose: { screen: ComposeScreen, options: formOptions },
     EditPost: { screen: EditPostScreen, options: formOptions },
     StoreForm: { screen: StoreFormScreen, options: formOptions },

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
-import { buildPage, buildPost, buildStore, currentUser } from '../../tests/fixtures';
+import { buildPage, buildPost, buildSession, buildStore, currentUser } from '../../tests/fixtures';
 import { findButton, getButton, pressButtons, queryButton } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
 
@@ -203,4 +203,42 @@ it('does not tag the draft when it is opened from a store and closed unchanged',
   await pressButtons(user, 'Close', 'New post');
 
   expect(getButton('Tag a store')).toBeVisible();
+});
+
+describe('when the session has expired', () => {
+  async function signInAfterExpiry(nextUser) {
+    mockRoute('POST /posts', buildProblem(401, 'unauthenticated'));
+    mockRoute('POST /auth/refresh', buildProblem(401, 'unauthenticated'));
+    mockRoute('POST /auth/regionalA', buildSession(nextUser));
+    const { user } = await composePost('Hello');
+    await pressButtons(user, 'Post');
+    await screen.findByText('Your session has ended. Sign in again.');
+
+    await user.press(await screen.findByRole('tab', { name: 'Feed' }));
+    await pressButtons(user, 'New post', 'Continue with Kakao');
+  }
+
+  it('keeps the draft for the same member', async () => {
+    await signInAfterExpiry(currentUser);
+
+    expect(await screen.findByLabelText('Post text')).toHaveDisplayValue('Hello');
+  });
+
+  it('does not show the draft to another member', async () => {
+    await signInAfterExpiry({ ...currentUser, id: 'user-3' });
+
+    expect(await screen.findByLabelText('Post text')).toHaveDisplayValue('');
+  });
+});
+
+it('resumes a failed upload after reconnecting', async () => {
+  mockRoute('POST /media', () => Promise.reject(new Error('Network Error')));
+  const { user, services } = await composePost('Hello', { isOnline: false });
+  await addPhoto(user);
+  await screen.findByText('Not uploaded');
+  mockRoute('POST /media', createPendingResponse());
+
+  act(() => services.network.setOnline(true));
+
+  expect(await screen.findByText('Uploading 0%')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { PostKind } from '@degul/api-client';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../components/overlays/toast';
@@ -21,17 +21,14 @@ export function ComposeScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store: initialStore, kind = 'feed' } = route.params ?? {};
-  const draftKey = kind === 'store' && initialStore ? initialStore.id : 'feed';
-  // The store enters the saved draft only with the first change.
-  const [unsavedContent, setUnsavedContent] = useState(initialStore && { store: initialStore });
-  const content = {
-    ...usePostDrafts((drafts) => drafts[draftKey] ?? emptyContent),
-    ...unsavedContent,
+  const draftKey = initialStore ? `${kind}:${initialStore.id}` : 'feed';
+  const content = usePostDrafts((drafts) => drafts[draftKey]) ?? {
+    ...emptyContent,
+    store: initialStore ?? null,
   };
 
   function handleChange(changes: Partial<PostContent>): void {
-    updatePostDraft(draftKey, { ...unsavedContent, ...changes });
-    setUnsavedContent(undefined);
+    updatePostDraft(draftKey, { store: content.store, ...changes });
   }
 
   async function handleSubmit(images: string[]): Promise<void> {
@@ -47,7 +44,11 @@ export function ComposeScreen({
       return;
     }
     if (initialStore) {
-      navigation.goBack();
+      navigation.navigate(
+        'StoreDetail',
+        { storeId: initialStore.id, newPost: post },
+        { pop: true },
+      );
     } else {
       navigation.navigate(
         'Tabs',

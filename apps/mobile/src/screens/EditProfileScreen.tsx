@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { saveProfile } from '../api/account';
-import { getErrorMessage } from '../api/errors';
+import { getErrorMessage, getProblem } from '../api/errors';
 import type { Member } from '../auth/session';
 import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
@@ -50,7 +50,14 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
       showToast(t('common.changesSaved'));
       leaveAfterSave();
     },
-    onError: (error) => form.setError('nickname', { message: getErrorMessage(error) }),
+    onError: (error) => {
+      const problem = getProblem(error);
+      if (problem?.code === 'nickname_taken' || problem?.errors?.[0]?.field === 'nickname') {
+        form.setError('nickname', { message: getErrorMessage(error) });
+      } else {
+        showToast(getErrorMessage(error));
+      }
+    },
   });
   const handleSubmit = form.handleSubmit(({ nickname }) => submission.mutate(nickname));
 

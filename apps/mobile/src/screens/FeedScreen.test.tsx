@@ -5,6 +5,7 @@ import { buildProblem, createPendingResponse, mockRoute } from '../../tests/fake
 import { buildPage, buildPost } from '../../tests/fixtures';
 import { findButton } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
+import { invalidateAllQueries } from '../api/queryClient';
 
 it('shows a skeleton while loading', async () => {
   mockRoute('GET /posts', createPendingResponse());
@@ -29,6 +30,18 @@ it('loads on Retry after an error', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Got the rare one!')).toBeVisible();
+});
+
+it('offers a retry above cached posts that could not be updated', async () => {
+  mockRoute('GET /posts', buildPage([buildPost()]));
+  await renderScreen('Feed');
+  await screen.findByText('Got the rare one!');
+  mockRoute('GET /posts', buildProblem(503, 'unavailable'));
+
+  await act(async () => invalidateAllQueries());
+
+  expect(await findButton("Couldn't update, Retry")).toBeVisible();
+  expect(screen.getByText('Got the rare one!')).toBeVisible();
 });
 
 it('loads the next page at the end of the list', async () => {

@@ -101,7 +101,7 @@ export function MapScreen({
       </View>
       <StoreListSheet
         areaQuery={areaQuery}
-        goods={filter.goods}
+        goods={filter.openNow || filter.categories.length > 0 ? undefined : filter.goods}
         distanceOrigin={deviceCoordinate ?? place?.center ?? center}
         collapsedHeight={sheetHeight}
       />

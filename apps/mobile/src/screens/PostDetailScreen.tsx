@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ import { useIsOnline } from '../lib/useIsOnline';
 export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }>): ReactNode {
   const { postId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const isOnline = useIsOnline();
   const memberId = useMember()?.id;
   const postQuery = usePostQuery(postId);
@@ -57,12 +57,7 @@ export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }
     <Screen>
       <StackHeader title={t('targets.post')} action={reportButton} />
       {post ? (
-        <PostThread
-          key={postId}
-          post={post}
-          onRefresh={() => void postQuery.refetch()}
-          onDeleted={() => navigation.isFocused() && navigation.goBack()}
-        />
+        <PostThread key={postId} post={post} onRefresh={() => void postQuery.refetch()} />
       ) : (
         <ScrollContent>
           <QueryFallback query={postQuery} skeleton={<PostListSkeleton count={1} />} />

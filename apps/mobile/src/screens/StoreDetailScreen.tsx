@@ -1,3 +1,4 @@
+import type { Post } from '@degul/api-client';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,10 @@ import { StoreDetailSkeleton } from '../features/storeDetail/StoreDetailSkeleton
 import { StoreOverview } from '../features/storeDetail/StoreOverview';
 import { StoreTopBar } from '../features/storeDetail/StoreTopBar';
 
-export function StoreDetailScreen({ route }: StaticScreenProps<{ storeId: string }>): ReactNode {
-  const { storeId } = route.params;
+export function StoreDetailScreen({
+  route,
+}: StaticScreenProps<{ storeId: string; newPost?: Post }>): ReactNode {
+  const { storeId, newPost } = route.params;
   const { t } = useTranslation();
   const storeQuery = useStoreQuery(storeId);
   useStoreChannel(storeId);
@@ -36,6 +39,7 @@ export function StoreDetailScreen({ route }: StaticScreenProps<{ storeId: string
       <StoreContent
         key={storeId}
         store={storeQuery.data}
+        newPost={newPost}
         onRefresh={() => void storeQuery.refetch()}
       />
     );

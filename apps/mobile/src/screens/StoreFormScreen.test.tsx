@@ -33,6 +33,16 @@ it.each(['Choose at least one category.', 'Tap the map to place the pin.'])(
   },
 );
 
+it('names the invalid fields beside the submit button', async () => {
+  const { user } = await openForm();
+
+  await pressButtons(user, 'Save store');
+
+  expect(
+    await screen.findByText('Check these fields: Name, Categories, Location, Address'),
+  ).toBeVisible();
+});
+
 it('updates an automatic address when the pin moves', async () => {
   await openForm();
   await pressMap(37);

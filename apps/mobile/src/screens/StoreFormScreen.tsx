@@ -29,7 +29,20 @@ import {
 import { buildFormValues, buildStoreInput } from '../features/storeForm/storeValues';
 import { useIsOnline } from '../lib/useIsOnline';
 
-const fieldNames = Object.keys(storeSchema.shape) as (keyof StoreFormValues)[];
+const fieldLabelKeys = {
+  images: 'storeForm.images',
+  name: 'storeForm.name',
+  categories: 'storeForm.categories',
+  coordinate: 'storeForm.location',
+  address: 'storeForm.address',
+  description: 'storeForm.description',
+  tags: 'storeForm.tags',
+  phone: 'storeForm.phone',
+  website: 'store.website',
+  openingHours: 'hours.title',
+} as const;
+
+const fieldNames = Object.keys(fieldLabelKeys) as (keyof StoreFormValues)[];
 
 /** Registers a store, or edits the one in the route parameters. */
 export function StoreFormScreen({
@@ -77,7 +90,10 @@ export function StoreFormScreen({
   });
 
   const submissionMessage = submission.error ? getErrorMessage(submission.error) : undefined;
-  const hasFieldError = fieldNames.some((name) => errors[name]);
+  // The fields themselves may be scrolled out of view.
+  const invalidLabels = fieldNames
+    .filter((name) => errors[name])
+    .map((name) => t(fieldLabelKeys[name]));
   return (
     <Screen avoidsKeyboard={false}>
       <StackHeader isForm title={t(store ? 'storeForm.editTitle' : 'storeForm.registerTitle')} />
@@ -90,7 +106,13 @@ export function StoreFormScreen({
         <StoreFields form={form} uploads={uploads} store={store} />
       </KeyboardAwareScrollView>
       <BottomBar>
-        <ErrorText message={hasFieldError ? t('storeForm.checkFields') : submissionMessage} />
+        <ErrorText
+          message={
+            invalidLabels.length > 0
+              ? t('storeForm.checkFields', { fields: invalidLabels.join(', ') })
+              : submissionMessage
+          }
+        />
         <Button
           label={t('storeForm.submit')}
           disabled={!isOnline || uploads.isPicking}

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { configureHttpClient } from '../api/httpClient';
 import { subscribeToSignOut } from '../auth/session';
 import type { Services } from '../services/types';
-import { clearAccountData } from './clearAccountData';
+import { clearAccountData, protectExpiredDrafts } from './clearAccountData';
 
 /** Connects the app's singletons to `services` and returns the function that disconnects them. */
 export function connectServices(services: Services): () => void {
@@ -17,8 +17,10 @@ export function connectServices(services: Services): () => void {
     focusManager.setFocused(state !== 'background'),
   );
   const unsubscribeSession = subscribeToSignOut(() => clearAccountData(services));
+  const unsubscribeSignIn = protectExpiredDrafts(services);
 
   return () => {
+    unsubscribeSignIn();
     unsubscribeNetwork();
     appStateSubscription.remove();
     unsubscribeSession();

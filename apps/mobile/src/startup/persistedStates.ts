@@ -1,4 +1,3 @@
-import { usePostDrafts } from '../features/compose/postDrafts';
 import { useSearchedPlace } from '../features/map/locationState';
 import { useRecentSearches } from '../features/search/recentSearches';
 import { useLanguagePreference } from '../i18n/language';
@@ -8,5 +7,5 @@ import { useThemePreference } from '../theme/useTheme';
 /** State that outlives a sign-out. */
 export const deviceStates: PersistedState[] = [useThemePreference, useLanguagePreference];
 
-/** State that a sign-out clears. */
-export const accountStates: PersistedState[] = [usePostDrafts, useRecentSearches, useSearchedPlace];
+/** State that is cleared whenever a session ends. */
+export const accountStates: PersistedState[] = [useRecentSearches, useSearchedPlace];

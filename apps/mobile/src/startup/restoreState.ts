@@ -11,7 +11,9 @@ export async function restoreState({
 }: Services): Promise<void> {
   await Promise.all([
     useSession.restoreState(secureStorage),
-    ...[...deviceStates, ...accountStates].map((state) => state.restoreState(keyValueStorage)),
+    ...[usePostDrafts, ...deviceStates, ...accountStates].map((state) =>
+      state.restoreState(keyValueStorage),
+    ),
   ]);
   discardIncompleteSession();
   if (usePostDrafts.isRestored()) {

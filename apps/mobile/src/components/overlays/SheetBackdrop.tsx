@@ -14,12 +14,19 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): R
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
 
+  // The second tap of a double tap must not close the sheet that the first one opens.
+  function handlePress(): void {
+    if (animatedIndex.get() > -0.01) {
+      onPress();
+    }
+  }
+
   return (
     <Animated.View
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
     >
-      <Pressable tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+      <Pressable tabIndex={-1} onPress={handlePress} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }

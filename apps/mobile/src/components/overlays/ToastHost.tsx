@@ -68,7 +68,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
   },
-  message: { paddingVertical: spacing.sm },
+  message: { paddingVertical: spacing.sm, pointerEvents: 'none' },
   retry: { textDecorationLine: 'underline' },
 }));

@@ -26,6 +26,8 @@ import { maxCommentLength } from './commentLimits';
 export interface CommentBarHandle {
   /** Focuses the input, for a reply to `parent` or for a top-level comment. */
   startComment: (parent?: Comment) => void;
+  /** Goes back without asking about unsent text. */
+  leaveScreen: () => void;
 }
 
 interface CommentBarProps {
@@ -70,8 +72,9 @@ export function CommentBar({ ref, postId, onPublished }: CommentBarProps): React
     onError: (error) => isNotFoundError(error) && setIdempotencyKey(randomUUID()),
   });
 
-  useDiscardPrompt(!isBlank(text));
+  const leaveScreen = useDiscardPrompt(!isBlank(text));
   useImperativeHandle(ref, () => ({
+    leaveScreen,
     startComment(newParent) {
       if (newParent?.id !== parent?.id) {
         changeParent(newParent);
@@ -101,7 +104,10 @@ export function CommentBar({ ref, postId, onPublished }: CommentBarProps): React
             variant="plain"
             layoutHeight={24}
             label={t('comments.cancelReply')}
-            onPress={changeParent}
+            onPress={() => {
+              changeParent();
+              submission.reset();
+            }}
           />
         </Row>
       )}

@@ -21,6 +21,7 @@ import { buildAuthorMenuItems } from '../writes/authorMenuItems';
 interface CommentRowProps {
   comment: Comment;
   post: Post;
+  hasReplyBelow: boolean;
   onReply: () => void;
   onEdit: () => void;
   onDelete: () => Promise<void>;
@@ -28,10 +29,13 @@ interface CommentRowProps {
 
 const avatarSize = 34;
 const replyAvatarSize = 28;
+const replyIndent = avatarSize + spacing.md;
+const threadLineOffset = avatarSize / 2 - 1;
 
 export function CommentRow({
   comment,
   post,
+  hasReplyBelow,
   onReply,
   onEdit,
   onDelete,
@@ -39,10 +43,14 @@ export function CommentRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const isReply = comment.parentId !== undefined;
+  const threadLine = hasReplyBelow && (
+    <View style={[styles.threadLine, isReply && styles.replyThreadLine]} />
+  );
 
   if (comment.status === 'deleted') {
     return (
       <Row gap="md">
+        {threadLine}
         <Avatar uri={undefined} size={avatarSize} fallbackIcon="trash-outline" />
         <AppText color="textSecondary">{t('comments.deleted')}</AppText>
       </Row>
@@ -62,6 +70,7 @@ export function CommentRow({
 
   return (
     <View role="listitem" style={isReply && styles.reply}>
+      {threadLine}
       {isReply && <View style={styles.connector} />}
       <Byline
         author={comment.author}
@@ -81,13 +90,21 @@ export function CommentRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  reply: { marginLeft: avatarSize + spacing.md },
+  reply: { marginLeft: replyIndent },
+  threadLine: {
+    position: 'absolute',
+    left: threadLineOffset,
+    top: avatarSize + spacing.xs,
+    bottom: -spacing.md,
+    borderLeftWidth: 1.5,
+    borderColor: colors.borderStrong,
+  },
+  replyThreadLine: { left: threadLineOffset - replyIndent, top: 0 },
   connector: {
     position: 'absolute',
-    left: -30,
-    top: -spacing.sm,
+    left: threadLineOffset - replyIndent,
     width: 24,
-    height: 23,
+    height: replyAvatarSize / 2,
     borderLeftWidth: 1.5,
     borderBottomWidth: 1.5,
     borderBottomLeftRadius: radii.sm,

@@ -1,7 +1,7 @@
 import type { Comment, Post } from '@degul/api-client';
 import { spacing } from '@degul/theme';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,29 +19,33 @@ import { useCommentThread } from './useCommentThread';
 interface PostThreadProps {
   post: Post;
   onRefresh: () => void;
-  onDeleted: () => void;
 }
 
 /** A post, its comments and the comment bar. */
-export function PostThread({ post, onRefresh, onDeleted }: PostThreadProps): ReactNode {
+export function PostThread({ post, onRefresh }: PostThreadProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const barRef = useRef<CommentBarHandle>(null);
-  const { query, newCommentIndex, handlePublished, handleEdited, deleteComment } = useCommentThread(
+  const { query, newCommentId, handlePublished, handleEdited, deleteComment } = useCommentThread(
     post.id,
   );
 
-  useEffect(() => {
-    if (newCommentIndex >= 0) {
-      void listRef.current?.scrollToIndex({ index: newCommentIndex, viewPosition: 1 });
+  const scrollToComment = useEffectEvent((commentId: string | undefined) => {
+    const index = query.items?.findIndex(({ id }) => id === commentId) ?? -1;
+    if (index >= 0) {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 1 });
     }
-  }, [newCommentIndex]);
+  });
+  useEffect(() => scrollToComment(newCommentId), [newCommentId]);
 
   const header = (
     <ListHeader>
       <PostCard
         post={post}
-        detail={{ onDeleted, onPressComments: () => barRef.current?.startComment() }}
+        detail={{
+          onDeleted: () => barRef.current?.leaveScreen(),
+          onPressComments: () => barRef.current?.startComment(),
+        }}
       />
       <AppText role="heading" variant="heading" style={styles.heading}>
         {t('comments.title')}{' '}
@@ -59,10 +63,11 @@ export function PostThread({ post, onRefresh, onDeleted }: PostThreadProps): Rea
         query={query}
         header={header}
         onRefresh={onRefresh}
-        renderItem={(comment) => (
+        renderItem={(comment, index) => (
           <CommentRow
             comment={comment}
             post={post}
+            hasReplyBelow={query.items?.[index + 1]?.parentId !== undefined}
             onReply={() => barRef.current?.startComment(comment)}
             onEdit={() => openSheet(<EditCommentSheet comment={comment} onSaved={handleEdited} />)}
             onDelete={() => deleteComment(comment)}

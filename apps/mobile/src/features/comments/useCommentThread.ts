@@ -6,8 +6,8 @@ import type { PagedQuery } from '../../lib/queryState';
 
 interface CommentThread {
   query: PagedQuery<Comment>;
-  /** The position of the comment that the member has just published, or -1. */
-  newCommentIndex: number;
+  /** The comment that the member published last. */
+  newCommentId: string | undefined;
   handlePublished: (comment: Comment) => void;
   handleEdited: (comment: Comment) => void;
   deleteComment: (comment: Comment) => Promise<void>;
@@ -36,7 +36,7 @@ export function useCommentThread(postId: string): CommentThread {
 
   return {
     query: { ...query, items },
-    newCommentIndex: items?.findIndex(({ id }) => id === newCommentId) ?? -1,
+    newCommentId,
     handlePublished(comment) {
       setNewCommentId(comment.id);
       setUnlistedComments((comments) => [...comments, comment]);

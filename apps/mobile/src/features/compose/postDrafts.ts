@@ -22,7 +22,7 @@ interface PostDraft extends PostContent {
   idempotencyKey: string;
 }
 
-/** The key is `feed` for the member's post, and the store ID for a store post. */
+/** The key is `feed`, or `{kind}:{storeId}` for a post that was started from a store's page. */
 export const usePostDrafts = createPersistedState<Record<string, PostDraft>>('post-drafts', {});
 
 export function getPostDraft(draftKey: string): PostDraft {
@@ -58,4 +58,9 @@ export function reconcileDraftImages(imageFiles: ImageFiles): void {
   storedFileNames
     .filter((fileName) => !usedFileNames.includes(fileName))
     .forEach((fileName) => imageFiles.removeFile(fileName));
+}
+
+export function discardPostDrafts(imageFiles: ImageFiles): void {
+  usePostDrafts.resetState();
+  reconcileDraftImages(imageFiles);
 }

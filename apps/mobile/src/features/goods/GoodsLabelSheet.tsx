@@ -14,6 +14,7 @@ import { Chip } from '../../components/Chip';
 import { FormTextField } from '../../components/FormTextField';
 import { closeSheetWithToast } from '../../components/overlays/sheetState';
 import { createTextSchema } from '../../i18n/textSchema';
+import { useIsOnline } from '../../lib/useIsOnline';
 import { FormSheet } from '../writes/FormSheet';
 
 interface GoodsLabelSheetProps {
@@ -34,6 +35,7 @@ export function GoodsLabelSheet({
   saveLabel,
 }: GoodsLabelSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(labelSchema), defaultValues: { label: '' } });
   const [term] = useDebounce(
     useWatch({ control: form.control, name: 'label' }).trim(),
@@ -63,6 +65,7 @@ export function GoodsLabelSheet({
         placeholder={t('goods.placeholder')}
         characterLimit={maxLabelLength}
         autoCapitalize="none"
+        onSubmitEditing={() => isOnline && !submission.isPending && void handleSubmit()}
       />
       <ScrollView
         horizontal

@@ -22,6 +22,7 @@ import { StoreListHeader } from './StoreListHeader';
 
 interface StoreListSheetProps {
   areaQuery: UseQueryResult<StoreArea>;
+  /** The goods to look for beyond the viewport if no store in it matches. */
   goods: string | undefined;
   distanceOrigin: Coordinate;
   collapsedHeight: number;

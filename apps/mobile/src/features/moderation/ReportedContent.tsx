@@ -17,6 +17,8 @@ export function ReportedContent({ group }: { group: ReportGroup }): ReactNode {
   const styles = useStyles();
   const { author, postId, storeId, texts, thumbnailUrl } = group;
   const nickname = author?.nickname ?? t('common.deletedUser');
+  // The snapshot of a store starts with its name.
+  const heading = group.targetType === 'store' ? texts[0]?.split('\n')[0] : nickname;
 
   return (
     <Row align="flex-start" style={styles.content}>
@@ -32,10 +34,10 @@ export function ReportedContent({ group }: { group: ReportGroup }): ReactNode {
         style={styles.texts}
       >
         <AppText variant="caption" weight="bold">
-          {nickname}
+          {heading}
         </AppText>
         {texts.map((text) => (
-          <AppText key={text}>{text}</AppText>
+          <AppText key={text}>{text.replace(`${heading}\n`, '')}</AppText>
         ))}
       </ContentLink>
       {thumbnailUrl !== undefined && <Photo uri={thumbnailUrl} style={styles.photo} />}

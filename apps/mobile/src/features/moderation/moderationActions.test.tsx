@@ -69,7 +69,7 @@ it('offers no Hide to a member', async () => {
 it('dismisses the reports of deleted content', async () => {
   const { user } = await openQueue({ targetStatus: 'deleted' });
 
-  await pressButtons(user, 'Dismiss');
+  await pressButtons(user, 'Dismiss', 'Dismiss');
 
   expect((await findRequest('POST /moderation/actions')).body).toEqual({
     targetType: 'post',

@@ -41,10 +41,16 @@ export function unhideTarget({ targetType, targetId }: Target): void {
 }
 
 export function dismissReports({ targetType, targetId }: Target): void {
-  runWrite(
-    () => moderateTarget({ targetType, targetId, action: 'dismiss' }),
-    t('moderation.dismissDone'),
-  );
+  showConfirmation({
+    title: t('moderation.dismissTitle'),
+    message: t('moderation.dismissMessage'),
+    confirmLabel: t('moderation.dismiss'),
+    onConfirm: () =>
+      runWrite(
+        () => moderateTarget({ targetType, targetId, action: 'dismiss' }),
+        t('moderation.dismissDone'),
+      ),
+  });
 }
 
 export function startBlock({ id, nickname }: Author): void {

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getProblem } from '../../api/errors';
 import { uploadImageForm } from '../../api/media';
@@ -59,6 +60,12 @@ export function useImageUploads(): ImageUploads {
     uploadsRef.current.set(image.fileName, upload);
     return upload;
   }
+
+  const retryFailedUploads = useEffectEvent(() => {
+    const fileNames = Object.keys(statuses).filter((fileName) => statuses[fileName] === 'failed');
+    void Promise.allSettled(fileNames.map((fileName) => resolveUrl({ fileName })));
+  });
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && retryFailedUploads()), []);
 
   return {
     async pickImages(maxCount) {

@@ -7,7 +7,7 @@ import { useProfileQuery } from '../../api/profiles';
 import type { Member } from '../../auth/session';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
+import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/createStyles';
@@ -27,8 +27,9 @@ export function MyProfileCard({ member }: { member: Member }): ReactNode {
       author={member}
       subtitle={t(`signedInWith.${brand}`)}
       action={
-        <IconButton
+        <Chip
           icon="pencil"
+          text={t('common.edit')}
           label={t('profile.edit')}
           onPress={() => navigation.navigate('EditProfile', { member })}
         />

@@ -2,6 +2,7 @@ import type { StoreSummary } from '@degul/api-client';
 import { radii, spacing } from '@degul/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AgeText } from '../../components/AgeText';
@@ -17,6 +18,7 @@ import { getMainCategory } from '../stores/categories';
 import { CategoryIcon } from '../stores/CategoryIcon';
 
 export function StoreTile({ store }: { store: StoreSummary }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { categories } = useTheme();
   const navigation = useNavigation();
@@ -38,7 +40,7 @@ export function StoreTile({ store }: { store: StoreSummary }): ReactNode {
           </AppText>
           <Row gap="xs">
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {store.address}
+              {t(`categories.${category}`)}
             </AppText>
             <AgeText time={store.createdAt} />
           </Row>

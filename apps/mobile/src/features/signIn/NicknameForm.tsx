@@ -35,6 +35,7 @@ export function NicknameForm({ onSaved }: { onSaved: (user: User) => void }): Re
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
+        onSubmitEditing={() => isOnline && !updateProfile.isPending && void handleSubmit()}
       />
       <Button
         label={t('nickname.submit')}

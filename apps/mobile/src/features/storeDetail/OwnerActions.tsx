@@ -34,6 +34,7 @@ export function OwnerActions({ store }: { store: Store }): ReactNode {
         variant="tinted"
         icon="megaphone-outline"
         label={t('store.newStorePost')}
+        disabled={store.status === 'hidden'}
         onPress={() =>
           navigation.navigate('Compose', {
             kind: 'store',

@@ -1,7 +1,7 @@
 import type { Post, PostKind, Review, Store } from '@degul/api-client';
 import { spacing } from '@degul/theme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,13 +29,14 @@ import { useStickyTabs } from './useStickyTabs';
 
 type StoreTab = 'reviews' | PostKind;
 
-export function StoreContent({
-  store,
-  onRefresh,
-}: {
+interface StoreContentProps {
   store: Store;
+  /** The post that the member has just published from this page. Its tab opens. */
+  newPost: Post | undefined;
   onRefresh: () => void;
-}): ReactNode {
+}
+
+export function StoreContent({ store, newPost, onRefresh }: StoreContentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -50,6 +51,19 @@ export function StoreContent({
     handleScroll,
     scrollToTabs,
   } = useStickyTabs<Review | Post>();
+
+  function selectTab(tab: StoreTab): void {
+    setSelectedTab(tab);
+    scrollToTabs();
+  }
+
+  const [shownPost, setShownPost] = useState(newPost);
+  if (newPost && newPost !== shownPost) {
+    setShownPost(newPost);
+    setSelectedTab(newPost.kind);
+  }
+  const scrollToNewPost = useEffectEvent(() => newPost && scrollToTabs());
+  useEffect(() => scrollToNewPost(), [newPost]);
 
   const queries = {
     reviews: useStoreReviewsQuery(store.id),
@@ -69,10 +83,7 @@ export function StoreContent({
         },
         { value: 'store', label: t('storeTabs.store.label'), count: store.storePostCount },
       ]}
-      onSelect={(tab) => {
-        setSelectedTab(tab);
-        scrollToTabs();
-      }}
+      onSelect={selectTab}
     />
   );
 

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { useIsOnline } from '../../lib/useIsOnline';
 import { createStyles } from '../../theme/createStyles';
 import { OpenStateText } from '../hours/OpenStateText';
 
@@ -24,6 +25,7 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
 
   return (
@@ -38,7 +40,12 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
           <AppText variant="heading" numberOfLines={1}>
             {titleStore?.name}
           </AppText>
-          {titleStore?.openState && <OpenStateText openState={titleStore.openState} />}
+          {titleStore && !isOnline && (
+            <AppText variant="caption" weight="bold" color="accentText">
+              {t('states.offline')}
+            </AppText>
+          )}
+          {titleStore?.openState && isOnline && <OpenStateText openState={titleStore.openState} />}
         </View>
         {actions}
       </Row>

@@ -40,7 +40,6 @@ function hasValidTimes({ isOpen, opensAt, closesAt }: DayHours): boolean {
   return !isOpen || (parseTime(opensAt) !== undefined && parseTime(closesAt) !== undefined);
 }
 
-/** The keys are in the order of the form. */
 export const storeSchema = z.object({
   images: z.custom<DraftImage[]>(),
   name: createTextSchema(2, storeLimits.nameLength),

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../api/errors';
@@ -29,8 +30,14 @@ export function FormSheet({
   const isOnline = useIsOnline();
 
   return (
-    <Sheet title={title} onRequestClose={hasChanges ? () => confirmDiscard(closeSheet) : undefined}>
+    <Sheet
+      title={title}
+      onRequestClose={
+        hasChanges ? () => !submission.isPending && confirmDiscard(closeSheet) : undefined
+      }
+    >
       {children}
+      {!isOnline && <ErrorText message={t('states.offline')} />}
       {submission.error && <ErrorText message={getErrorMessage(submission.error)} />}
       <Button
         label={submitLabel}

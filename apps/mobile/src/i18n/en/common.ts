@@ -31,6 +31,8 @@ export const states = {
   errorMessage: 'Check your connection and try again.',
   nextPageError: "Couldn't load more.",
   refreshError: "Couldn't refresh. Try again in a moment.",
+  working: 'Just a moment…',
+  outdated: "Couldn't update",
 };
 
 export const age = {

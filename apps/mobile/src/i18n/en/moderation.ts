@@ -19,6 +19,8 @@ export const moderation = {
   suspended: 'Suspended',
   unsuspend: 'End suspension',
   unsuspendDone: 'Suspension ended',
+  dismissTitle: 'Dismiss these reports?',
+  dismissMessage: 'The reporters are told that no action was taken.',
 };
 
 export const reasons = {

@@ -44,5 +44,5 @@ export const storeForm = {
     website: 'Enter a web address, like shop.example.com.',
     openingHours: 'Enter each time like 09:30.',
   },
-  checkFields: 'Check the fields marked in red.',
+  checkFields: 'Check these fields: {{fields}}',
 };

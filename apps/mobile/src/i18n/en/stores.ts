@@ -13,7 +13,7 @@ export const store = {
   owner: 'Owner · {{nickname}}',
   reviewCount_one: '{{count}} review',
   reviewCount_other: '{{count}} reviews',
-  removedMessage: 'This store is no longer on Degul.',
+  removedMessage: 'It is no longer on Degul, or you blocked its owner.',
   options: 'Store options',
   directions: 'Directions',
   call: 'Call',

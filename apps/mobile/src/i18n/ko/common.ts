@@ -31,6 +31,8 @@ export const states = {
   errorMessage: '연결 상태를 확인하고 다시 시도해 주세요.',
   nextPageError: '더 불러오지 못했어요.',
   refreshError: '새로고침하지 못했어요. 잠시 후 다시 시도해 주세요.',
+  working: '처리 중이에요…',
+  outdated: '최신 내용을 불러오지 못했어요',
 };
 
 export const age = {

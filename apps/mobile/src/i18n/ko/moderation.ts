@@ -19,6 +19,8 @@ export const moderation = {
   suspended: '이용 정지됨',
   unsuspend: '정지 해제',
   unsuspendDone: '정지를 해제했어요',
+  dismissTitle: '이 신고를 기각할까요?',
+  dismissMessage: '신고한 회원에게 조치하지 않았다고 알려요.',
 };
 
 export const reasons = {

@@ -44,5 +44,5 @@ export const storeForm = {
     website: 'shop.example.com처럼 웹 주소를 입력해 주세요.',
     openingHours: '시간을 09:30처럼 입력해 주세요.',
   },
-  checkFields: '빨간색으로 표시된 항목을 확인해 주세요.',
+  checkFields: '다음 항목을 확인해 주세요: {{fields}}',
 };

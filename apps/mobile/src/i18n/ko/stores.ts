@@ -11,7 +11,7 @@ export const store = {
   owner: '사장님 · {{nickname}}',
   reviewCount_one: '리뷰 {{count}}개',
   reviewCount_other: '리뷰 {{count}}개',
-  removedMessage: '더 이상 데굴에 없는 매장이에요.',
+  removedMessage: '더 이상 데굴에 없거나, 차단한 회원의 매장이에요.',
   options: '매장 메뉴',
   directions: '길찾기',
   call: '전화',
