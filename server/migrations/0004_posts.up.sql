@@ -22,10 +22,11 @@ CREATE INDEX posts_author_index ON posts (author_id, created_at, id) INCLUDE (st
 
 -- Counters have their own table so that a like does not rewrite the post and its index entries.
 CREATE TABLE post_counters (
-    post_id       uuid PRIMARY KEY REFERENCES posts,
+    post_id       uuid NOT NULL REFERENCES posts,
     like_count    integer NOT NULL DEFAULT 0 CHECK (like_count >= 0),
     comment_count integer NOT NULL DEFAULT 0 CHECK (comment_count >= 0),
-    view_count    integer NOT NULL DEFAULT 0 CHECK (view_count >= 0)
+    view_count    integer NOT NULL DEFAULT 0 CHECK (view_count >= 0),
+    PRIMARY KEY (post_id) INCLUDE (like_count, comment_count, view_count)
 );
 
 CREATE TABLE likes (
@@ -34,7 +35,7 @@ CREATE TABLE likes (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (post_id, user_id)
 );
-CREATE INDEX likes_user_index ON likes (user_id);
+CREATE INDEX likes_user_index ON likes (user_id, post_id);
 
 CREATE FUNCTION update_like_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

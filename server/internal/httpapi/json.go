@@ -18,8 +18,9 @@ func init() {
 	runtime.SetJSONCodec(jsonCodec{})
 }
 
+// MarshalWrite skips two passes over each string: stored text is valid UTF-8, and no response is embedded in HTML.
 func (jsonCodec) MarshalWrite(w io.Writer, value any) error {
-	return goccyjson.NewEncoder(w).Encode(value)
+	return goccyjson.NewEncoder(w).EncodeWithOption(value, goccyjson.DisableNormalizeUTF8(), goccyjson.DisableHTMLEscape())
 }
 
 func (jsonCodec) UnmarshalRead(r io.Reader, value any) error {

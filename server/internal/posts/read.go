@@ -120,11 +120,12 @@ func SelectPosts(
 	return pgx.CollectRows(rows, scanPost)
 }
 
+// scanPost converts named string types, which pgx would otherwise scan by reflection.
 func scanPost(row pgx.CollectableRow) (Post, error) {
 	var post Post
 	err := row.Scan(
-		&post.ID, &post.StoreID, &post.Kind, &post.Text, &post.ImageIDs,
-		&post.Status, &post.HiddenReason, &post.CreatedAt, &post.EditedAt,
+		&post.ID, &post.StoreID, (*string)(&post.Kind), &post.Text, &post.ImageIDs,
+		(*string)(&post.Status), &post.HiddenReason, &post.CreatedAt, &post.EditedAt,
 		&post.Author.ID, &post.Author.Nickname, &post.Author.AvatarID,
 		&post.Store.ID, &post.Store.OwnerID, &post.Store.Name, &post.Store.CoverImageID,
 		&post.LikeCount, &post.CommentCount, &post.ViewCount,

@@ -42,14 +42,14 @@ func (s *Service) SearchStores(
 
 	var matches []stores.Summary
 	selectStores := func(tx pgx.Tx, source, clauses string) (err error) {
-		matches, err = s.Stores.SelectSummaries(ctx, tx, source, clauses, args)
+		matches, err = s.Stores.SelectSummaries(ctx, tx, source, clauses, page.RowLimit(), args)
 		return err
 	}
 	searchIndex := func(tx pgx.Tx) error {
 		if len(query.terms) == 0 {
 			return selectStores(tx, stores.TableSQL, stores.NewestPageSQL)
 		}
-		return selectStores(tx, indexedStoresSQL, matchOrderSQL+" LIMIT @row_limit")
+		return selectStores(tx, indexedStoresSQL, matchOrderSQL)
 	}
 	searchPrefix := func(tx pgx.Tx) error {
 		return selectStores(tx, stores.TableSQL, " AND "+buildPrefixSQL("name_key")+stores.NewestPageSQL)

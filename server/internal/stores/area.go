@@ -65,7 +65,7 @@ func (s *Service) selectNearest(
 	// The extra candidates make up for the index ordering by planar instead of ground distance.
 	candidateCount := max(limit*3/2, minCandidateCount)
 	source, clauses := buildAreaSQL(len(filter.Categories) > 0, goodsKey != "")
-	candidates, err := s.SelectSummaries(ctx, s.Pool, source, clauses,
+	candidates, err := s.SelectSummaries(ctx, s.Pool, source, clauses, candidateCount,
 		viewer.BindArgs(pgx.NamedArgs{
 			"west":             filter.Bounds.Left(),
 			"south":            filter.Bounds.Bottom(),
@@ -78,7 +78,6 @@ func (s *Service) selectNearest(
 			"gram_query":       postgres.BuildGramQuery(goodsKey),
 			"center_lng":       center.Lon(),
 			"center_lat":       center.Lat(),
-			"candidate_count":  candidateCount,
 		}))
 	if err != nil {
 		return Area{}, err

@@ -23,8 +23,7 @@ const goodsStoresByDistanceSQL = `(
 const areaClausesSQL = `
 		AND (coalesce(cardinality(@geohash_prefixes::text[]), 0) = 0 OR geohash ^@ ANY(@geohash_prefixes))
 		AND (NOT @is_open_now OR ` + isOpenSQL + `)
-	ORDER BY distance
-	LIMIT @candidate_count`
+	ORDER BY distance`
 
 // buildAreaSQL returns the arguments of SelectSummaries for the matching stores, nearest first.
 func buildAreaSQL(hasCategories, hasGoods bool) (source, clauses string) {

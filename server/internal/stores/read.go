@@ -29,13 +29,12 @@ const summaryColumnsSQL = `
 // NewestPageSQL ends the clauses of SelectSummaries for a page in the order of BuildCursor.
 const NewestPageSQL = `
 		AND (created_at, id) < (@cursor_time, @cursor_id)
-	ORDER BY created_at DESC, id DESC
-	LIMIT @row_limit`
+	ORDER BY created_at DESC, id DESC`
 
 func (s *Summary) listScanTargets() []any {
 	return []any{
 		&s.ID, &s.Name, &s.Categories, &s.CoverImageID, &s.Lat, &s.Lng,
-		&s.Address, &s.Tags, &s.ReviewCount, &s.RatingSum, &s.Status, &s.CreatedAt,
+		&s.Address, &s.Tags, &s.ReviewCount, &s.RatingSum, (*string)(&s.Status), &s.CreatedAt,
 		&s.OpenState.IsOpen, &s.OpenState.NextChangeLocalTime, &s.OpenState.NextChangeAt,
 	}
 }
@@ -74,7 +73,7 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 func (s *Service) ListStoresByOwner(
 	ctx context.Context, viewer access.Viewer, ownerID uuid.UUID, page pagination.Request,
 ) (pagination.Page[Summary], error) {
-	rows, err := s.SelectSummaries(ctx, s.Pool, TableSQL, " AND owner_id = @owner_id"+NewestPageSQL,
+	rows, err := s.SelectSummaries(ctx, s.Pool, TableSQL, " AND owner_id = @owner_id"+NewestPageSQL, page.RowLimit(),
 		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"owner_id": ownerID})))
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
@@ -101,16 +100,17 @@ func GetMetadata(
 	return store, err
 }
 
-// SelectSummaries returns the visible stores that clauses select. source is a FROM clause that has
-// the columns of TableSQL, and clauses continues the WHERE clause.
+// SelectSummaries returns the first rowLimit visible stores that clauses select. source is a FROM
+// clause that has the columns of TableSQL, and clauses continues the WHERE clause.
 func (s *Service) SelectSummaries(
-	ctx context.Context, querier postgres.Querier, source, clauses string, args pgx.NamedArgs,
+	ctx context.Context, querier postgres.Querier, source, clauses string, rowLimit int, args pgx.NamedArgs,
 ) ([]Summary, error) {
-	args["now"] = s.Now()
+	args["now"], args["row_limit"] = s.Now(), rowLimit
 	rows, err := querier.Query(ctx, `
 		SELECT `+summaryColumnsSQL+`
 		FROM `+source+`
-		WHERE `+access.StoreVisibleSQL+clauses,
+		WHERE `+access.StoreVisibleSQL+clauses+`
+		LIMIT @row_limit`,
 		args)
 	if err != nil {
 		return nil, fmt.Errorf("select stores: %w", err)
@@ -118,7 +118,7 @@ func (s *Service) SelectSummaries(
 
 	var summary Summary
 	scanTargets := summary.listScanTargets()
-	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (Summary, error) {
+	return pgx.AppendRows(make([]Summary, 0, rowLimit), rows, func(row pgx.CollectableRow) (Summary, error) {
 		summary = Summary{}
 		err := row.Scan(scanTargets...)
 		return summary, err
