@@ -26,7 +26,7 @@ const (
 	fullMaxEdge      = 1600
 	fullQuality      = 85
 	thumbnailMaxEdge = 720
-	thumbnailQuality = 75
+	thumbnailQuality = 65
 )
 
 // decodeSemaphore bounds the number of decoded pixels in memory across concurrent uploads.
