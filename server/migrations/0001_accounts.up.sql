@@ -11,11 +11,14 @@ CREATE TABLE users (
     terms_accepted_at timestamptz,
     suspended_at      timestamptz,
     deleted_at        timestamptz,
+    -- Kept only if the account was suspended when deleted, so that a new account stays suspended.
+    provider_sub_hash bytea,
     UNIQUE (provider, provider_sub),
     -- A deleted account is an anonymized row.
     CHECK ((deleted_at IS NULL) = (provider_sub IS NOT NULL)),
     CHECK (deleted_at IS NULL OR num_nonnulls(nickname, nickname_key, avatar_id) = 0)
 );
+CREATE INDEX users_provider_sub_hash_index ON users (provider_sub_hash) WHERE provider_sub_hash IS NOT NULL;
 
 CREATE TABLE sessions (
     id         uuid PRIMARY KEY,

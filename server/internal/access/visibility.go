@@ -25,9 +25,12 @@ var (
 	CommentVisibleSQL = BuildVisibleSQL("comments.status", "comments.author_id")
 	StoreVisibleSQL   = BuildVisibleSQL("stores.status", "stores.owner_id")
 	ReviewVisibleSQL  = BuildVisibleSQL("reviews.status", "reviews.author_id")
-	// A viewer who added a goods tag is its author. For other viewers, its creator is.
+	// A viewer who added a goods tag is its author. For other viewers, its creator is, or,
+	// if they block the creator, any member who added it and whom they do not block.
 	GoodsTagVisibleSQL = BuildVisibleSQL("goods_tags.status", `coalesce(
 		(SELECT user_id FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id),
+		CASE WHEN `+BuildNotBlockedSQL("goods_tags.creator_id")+` THEN goods_tags.creator_id END,
+		(SELECT user_id FROM goods_tag_additions WHERE tag_id = goods_tags.id AND `+BuildNotBlockedSQL("user_id")+` LIMIT 1),
 		goods_tags.creator_id
 	)`)
 )

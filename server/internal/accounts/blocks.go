@@ -71,12 +71,12 @@ func (s *Service) ListBlocks(
 	}), err
 }
 
-// CheckNotBlockedBy returns a forbidden error if authorID blocks the viewer.
-func CheckNotBlockedBy(ctx context.Context, querier postgres.Querier, viewer access.Viewer, authorID uuid.UUID) error {
+// CheckNotBlockedBy returns a forbidden error if one of authorIDs blocks the viewer.
+func CheckNotBlockedBy(ctx context.Context, querier postgres.Querier, viewer access.Viewer, authorIDs ...uuid.UUID) error {
 	var isBlocked bool
 	err := querier.QueryRow(ctx, `
-		SELECT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2)`,
-		authorID, viewer.UserID,
+		SELECT EXISTS (SELECT FROM blocks WHERE blocker_id = ANY($1) AND blocked_id = $2)`,
+		authorIDs, viewer.UserID,
 	).Scan(&isBlocked)
 	if isBlocked {
 		return errBlocked

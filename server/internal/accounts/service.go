@@ -49,12 +49,17 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 }
 
 // FindOrCreateUser returns the ID of the user with identity, creating the user on first use.
+// An identity whose suspended account was deleted starts suspended.
 func (s *Service) FindOrCreateUser(ctx context.Context, provider Provider, identity Identity) (uuid.UUID, error) {
 	// The no-op update makes RETURNING yield the existing row on a conflict.
 	var userID uuid.UUID
 	err := s.Pool.QueryRow(ctx, `
-		INSERT INTO users (id, provider, provider_sub, role, created_at)
-		VALUES ($1, $2, $3, $4, $5)
+		INSERT INTO users (id, provider, provider_sub, role, created_at, suspended_at)
+		VALUES ($1, $2, $3, $4, $5, (
+			SELECT max(suspended_at)
+			FROM users
+			WHERE provider = $2 AND provider_sub_hash = sha256(convert_to($3, 'UTF8'))
+		))
 		ON CONFLICT (provider, provider_sub) DO UPDATE SET role = users.role
 		RETURNING id`,
 		postgres.NewID(), provider, identity.Subject, identity.InitialRole, s.Now(),

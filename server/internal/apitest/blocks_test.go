@@ -93,3 +93,36 @@ func TestListBlockedUsers_ReturnsMostRecentFirst(t *testing.T) {
 	actual := mapItems(members, func(member apigen.Author) uuid.UUID { return member.ID })
 	assert.Equal(t, []uuid.UUID{newer.User.ID, older.User.ID}, actual)
 }
+
+func TestBlockUser_KeepsGoodsTagThatOthersAdded(t *testing.T) {
+	t.Parallel()
+	server, blocker, blocked := newBlockScenario(t)
+	store := server.createMember(t).createStore(t)
+	blocked.addGoodsTag(t, store.ID, "dino")
+
+	server.createMember(t).addGoodsTag(t, store.ID, "dino")
+
+	assert.Len(t, blocker.getStore(t, store.ID).GoodsTags, 1)
+}
+
+func TestBlockUser_RefusesReplyToBlockersComment(t *testing.T) {
+	t.Parallel()
+	server, blocker, blocked := newBlockScenario(t)
+	comment := blocker.createComment(t, server.createMember(t).createPost(t).ID, "a")
+
+	response := blocked.sendComment(t, comment.PostID, apigen.CommentInput{Text: "a", ParentID: &comment.ID})
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}
+
+func TestBlockUser_RefusesEditOfCommentOnBlockersPost(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	blocker, blocked := server.createMember(t), server.createMember(t)
+	comment := blocked.createComment(t, blocker.createPost(t).ID, "Hello")
+	blocker.blockMember(t, blocked)
+
+	response := blocked.put(t, "/comments/"+comment.ID.String(), apigen.CommentInput{Text: "Edited"})
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}

@@ -129,3 +129,22 @@ func TestRequest_RejectsMalformedParameter(t *testing.T) {
 		})
 	}
 }
+
+func TestRequest_RejectsPropertyInOtherCase(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.post(t, "/posts", object{"text": "a", "Kind": "x"})
+
+	assertRefusalNames(t, response, "Kind")
+}
+
+func TestRequest_RejectsNestedPropertyInOtherCase(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	hours := []object{{"weekday": 1, "wEEKDAY": 99, "opensAt": "10:00", "closesAt": "20:00"}}
+
+	response := member.post(t, "/stores", buildStoreInput(object{"openingHours": hours}))
+
+	assertRefusalNames(t, response, "wEEKDAY")
+}

@@ -102,3 +102,12 @@ func TestUploadImage_RequiresFileField(t *testing.T) {
 
 	assertFieldError(t, response, "file", "required")
 }
+
+func TestUploadImage_RejectsImageOverEdgeLimit(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.sendFile(t, "file", encodePNG(t, image.NewGray(image.Rect(0, 0, 100_000, 1))))
+
+	assertProblem(t, response, http.StatusRequestEntityTooLarge, "image_too_large")
+}

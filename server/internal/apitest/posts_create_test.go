@@ -192,3 +192,15 @@ func TestCreatePost_RetrySucceedsAfterStoreIsDeleted(t *testing.T) {
 
 	assert.Equal(t, first.ID, second.ID)
 }
+
+func TestCreatePost_RejectsStorePostOfHiddenStore(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner := server.createMember(t)
+	store := owner.createStore(t)
+	server.createModerator(t).hideTarget(t, target{"store", store.ID})
+
+	response := owner.post(t, "/posts", object{"text": "Hello", "kind": "store", "storeId": store.ID})
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}

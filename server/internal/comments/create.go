@@ -66,6 +66,9 @@ func (s *Service) insertComment(
 		if err != nil {
 			return err
 		}
+		if err := accounts.CheckNotBlockedBy(ctx, tx, viewer, parent.Author.ID); err != nil {
+			return err
+		}
 		typeByRecipientID[parent.Author.ID] = notifications.TypeReply
 	}
 

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"degul.app/server/internal/access"
+	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/events"
 	"degul.app/server/internal/transaction"
 )
@@ -25,6 +26,9 @@ func (s *Service) UpdateComment(
 
 	err = s.Transactions.RunAs(ctx, viewer, func(tx *transaction.Tx) error {
 		if err := checkIsAuthor(ctx, tx, viewer, commentID); err != nil {
+			return err
+		}
+		if err := checkNotBlockedInThread(ctx, tx, viewer, commentID); err != nil {
 			return err
 		}
 		_, err := tx.ExecAndPublish(ctx, events.NewPostUpdate, `
@@ -47,4 +51,21 @@ func checkIsAuthor(ctx context.Context, tx *transaction.Tx, viewer access.Viewer
 		return err
 	}
 	return viewer.CheckIsAuthor(comment.Author.ID)
+}
+
+// checkNotBlockedInThread fails if the author of the comment's post or parent blocks the viewer.
+func checkNotBlockedInThread(ctx context.Context, tx *transaction.Tx, viewer access.Viewer, commentID uuid.UUID) error {
+	var postAuthorID, parentAuthorID uuid.UUID
+	err := tx.QueryRow(ctx, `
+		SELECT posts.author_id, coalesce(parents.author_id, posts.author_id)
+		FROM comments
+		JOIN posts ON posts.id = comments.post_id
+		LEFT JOIN comments AS parents ON parents.id = comments.parent_id
+		WHERE comments.id = $1`,
+		commentID,
+	).Scan(&postAuthorID, &parentAuthorID)
+	if err != nil {
+		return err
+	}
+	return accounts.CheckNotBlockedBy(ctx, tx, viewer, postAuthorID, parentAuthorID)
 }

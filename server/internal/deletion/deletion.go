@@ -97,7 +97,8 @@ func (s *Service) revokeLinkOnce(ctx context.Context, link auth.Link, credential
 func (s *Service) anonymizeUser(ctx context.Context, tx *transaction.Tx, userID uuid.UUID) error {
 	_, err := tx.Exec(ctx, `
 		UPDATE users
-		SET provider_sub = NULL, nickname = NULL, nickname_key = NULL, avatar_id = NULL, role = 'member', deleted_at = $2
+		SET provider_sub = NULL, nickname = NULL, nickname_key = NULL, avatar_id = NULL, role = 'member', deleted_at = $2,
+			provider_sub_hash = CASE WHEN suspended_at IS NOT NULL THEN sha256(convert_to(provider_sub, 'UTF8')) END
 		WHERE id = $1`,
 		userID, s.Now())
 	return err

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -48,8 +49,10 @@ func validateRequest(contract *openapi3.T, r *http.Request) error {
 		return err
 	}
 	hasJSONBody := operation.RequestBody != nil && operation.RequestBody.Value.Content["application/json"] != nil
+	var body []byte
 	if hasJSONBody {
-		if err := bufferJSONBody(r); err != nil {
+		var err error
+		if body, err = bufferJSONBody(r); err != nil {
 			return err
 		}
 	}
@@ -68,7 +71,15 @@ func validateRequest(contract *openapi3.T, r *http.Request) error {
 	if requestErr, ok := errors.AsType[*openapi3filter.RequestError](err); ok {
 		return convertRequestError(requestErr)
 	}
-	return err
+	if err != nil || len(body) == 0 {
+		return err
+	}
+
+	var value any
+	if err := json.Unmarshal(body, &value); err != nil {
+		return newMalformedRequestError(err.Error())
+	}
+	return checkPropertyCase(operation.RequestBody.Value.Content["application/json"].Schema.Value, value)
 }
 
 func checkQueryEncoding(rawQuery string) error {
@@ -81,17 +92,18 @@ func checkQueryEncoding(rawQuery string) error {
 
 // bufferJSONBody removes a byte order mark and refuses invalid UTF-8, which encoding/json would
 // replace with U+FFFD.
-func bufferJSONBody(r *http.Request) error {
+func bufferJSONBody(r *http.Request) ([]byte, error) {
 	body, err := io.ReadAll(r.Body)
 	if err != nil {
-		return fmt.Errorf("%w: %w", errUnreadableBody, err)
+		return nil, fmt.Errorf("%w: %w", errUnreadableBody, err)
 	}
 	if !utf8.Valid(body) {
-		return newMalformedRequestError("request body must be valid UTF-8")
+		return nil, newMalformedRequestError("request body must be valid UTF-8")
 	}
 
-	r.Body = io.NopCloser(bytes.NewReader(bytes.TrimPrefix(body, []byte("\uFEFF"))))
-	return nil
+	body = bytes.TrimPrefix(body, []byte("\uFEFF"))
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return body, nil
 }
 
 // convertRequestError returns a field error if requestErr concerns one parameter or property.

@@ -27,6 +27,11 @@ func limitRequest(next http.Handler) http.Handler {
 			maxBodyBytes, timeout = maxUploadBodyBytes, UploadTimeout
 		}
 
+		if r.ContentLength != 0 {
+			// The context does not interrupt a read of the body. The call fails only on a closed connection.
+			_ = http.NewResponseController(w).SetReadDeadline(time.Now().Add(timeout))
+		}
+
 		ctx, cancel := context.WithTimeout(r.Context(), timeout)
 		defer cancel()
 		http.MaxBytesHandler(next, maxBodyBytes).ServeHTTP(w, r.WithContext(ctx))

@@ -22,6 +22,8 @@ const MaxImageBytes = 5 << 20
 
 const (
 	maxPixelCount = 4096 * 4096
+	// maxSourceEdge bounds the filter weights of a resize, which grow with the edge and not the area.
+	maxSourceEdge = 16384
 
 	fullMaxEdge      = 1600
 	fullQuality      = 85
@@ -82,6 +84,10 @@ func inspectImage(content *io.SectionReader) (int64, error) {
 	header, _, err := image.DecodeConfig(content)
 	if err != nil {
 		return 0, newCorruptImageError(err)
+	}
+	if max(header.Width, header.Height) > maxSourceEdge {
+		return 0, apperror.New(apperror.KindTooLarge, "image_too_large",
+			"image edges must have at most %d pixels, received %d × %d", maxSourceEdge, header.Width, header.Height)
 	}
 	pixelCount := int64(header.Width) * int64(header.Height)
 	if pixelCount == 0 || pixelCount > maxPixelCount {

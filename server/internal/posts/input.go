@@ -54,5 +54,8 @@ func checkTaggedStore(ctx context.Context, tx *transaction.Tx, viewer access.Vie
 	if input.Kind == KindStore && store.OwnerID != viewer.UserID {
 		return apperror.NewForbidden("only the owner of store %s can write its store posts", *input.StoreID)
 	}
+	if input.Kind == KindStore && store.Status == access.StatusHidden {
+		return apperror.NewForbidden("store %s is hidden and cannot publish store posts", *input.StoreID)
+	}
 	return nil
 }

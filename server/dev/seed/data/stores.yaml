@@ -6,7 +6,7 @@
   position: [37.5535, 126.9215]
   address: 18 Jandari-ro 6-gil, Mapo-gu, Seoul
   description: 180 machines, refilled every Friday at noon.
-  tags: [Hongdae, swap box, card payment]
+  tags: [Hongdae, 홍대, swap box, card payment]
   phone: 02-123-4567
   website: orbit.example.com
   hours: { opens: '11:00', closes: '22:00' }
@@ -18,7 +18,7 @@
   position: [37.5565, 126.9268]
   address: 31 Wausan-ro 29-gil, Mapo-gu, Seoul
   description: A second-floor room of forest friends, keychains and small plush. Mind the low beam.
-  tags: [Hongdae, keychain, plush]
+  tags: [Hongdae, 홍대, keychain, plush]
   phone: 02-123-4568
   hours: { opens: '13:00', closes: '21:00', closed: [1] }
   images: [stores/acorn-attic, posts/shelf-forest-collection]
@@ -29,7 +29,7 @@
   position: [37.5618, 126.9236]
   address: 242 Donggyo-ro, Mapo-gu, Seoul
   description: Unstaffed and open all night, right by the Yeonnam park path. Coin changer inside.
-  tags: [Hongdae, Yeonnam, 24 hours]
+  tags: [Hongdae, 홍대, Yeonnam, 24 hours]
   hours: { opens: '00:00', closes: '00:00' }
   images: [stores/capsule-corner, posts/machine-dinosaur-sushi]
 - name: Moonlit Cards
@@ -50,7 +50,7 @@
   position: [37.5484, 126.9228]
   address: 77 Dongmak-ro, Mapo-gu, Seoul
   description: New lotteries on release day. The remaining tickets are on the board by the door.
-  tags: [Hongdae, Sangsu, 쿠지]
+  tags: [Hongdae, 홍대, Sangsu, 쿠지]
   hours: { opens: '12:00', closes: '21:00', closed: [2] }
   images: [stores/prize-parade, posts/lottery-prize-lineup]
 - name: Whale Pod Toys
@@ -71,7 +71,7 @@
   position: [37.5472, 127.0475]
   address: 12 Seoulsup 4-gil, Seongdong-gu, Seoul
   description: Miniatures, display cases and risers for small collections.
-  tags: [Seongsu, miniatures, display cases]
+  tags: [Seongsu, 성수, miniatures, display cases]
   hours: { opens: '12:00', closes: '19:00', closed: [1, 2] }
   images: [stores/tiny-shelf, posts/shelf-miniature-desserts]
 - name: Peach Pocket
@@ -91,7 +91,7 @@
   position: [37.4996, 127.0277]
   address: 9 Gangnam-daero 96-gil, Gangnam-gu, Seoul
   description: Jumbo capsules, one minute from Gangnam Station exit 11.
-  tags: [Gangnam, jumbo capsules]
+  tags: [Gangnam, 강남, jumbo capsules]
   hours: { opens: '09:00', closes: '23:00' }
   images: [stores/lucky-twist]
 - name: Mini Motor Club
@@ -101,7 +101,7 @@
   position: [37.4848, 127.0178]
   address: 304 Hyoryeong-ro, Seocho-gu, Seoul
   description: Die-cast cars and model trains on the ninth floor.
-  tags: [Gangnam, die-cast, trains]
+  tags: [Gangnam, 강남, die-cast, trains]
   images: [stores/mini-motor-club, posts/shelf-mini-vehicles]
 - name: Sunny Spin
   owner: bori_bear
@@ -161,5 +161,5 @@
   position: [37.5452, 127.0571]
   address: 113 Achasan-ro, Seongdong-gu, Seoul
   description: Just opened by Seongsu Station with 90 machines.
-  tags: [Seongsu, new]
+  tags: [Seongsu, 성수, new]
   images: [stores/minty-marble]
