@@ -87,8 +87,8 @@ func (s *Service) selectNearest(
 		candidate := &candidates[index]
 		candidate.distanceMeters = geo.DistanceHaversine(center, orb.Point{candidate.Lng, candidate.Lat})
 	}
-	slices.SortStableFunc(candidates, func(first, second Summary) int {
-		return cmp.Compare(first.distanceMeters, second.distanceMeters)
+	slices.SortFunc(candidates, func(first, second Summary) int {
+		return cmp.Or(cmp.Compare(first.distanceMeters, second.distanceMeters), slices.Compare(first.ID[:], second.ID[:]))
 	})
 	area := Area{Stores: candidates[:min(len(candidates), limit)], HasMore: len(candidates) > limit}
 	return area, s.SetMatchedGoods(ctx, viewer, area.Stores, goodsPatterns)
