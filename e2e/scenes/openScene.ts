@@ -3,7 +3,7 @@ import { type Browser, expect, type Page } from '@playwright/test';
 
 import { createDevice, type Device } from '../support/device';
 import type { Scene } from './scenes';
-import { enlargeFonts, interceptRequests, type SceneState } from './states';
+import { interceptRequests, type SceneState } from './states';
 
 /** Waits until the page has stopped changing. */
 export async function waitUntilStable(page: Page): Promise<void> {
@@ -50,11 +50,5 @@ export async function openScene(
     await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
   }
   await waitUntilStable(page);
-
-  if (state === 'offline') {
-    await page.context().setOffline(true);
-  } else if (state === 'large-font') {
-    await enlargeFonts(page);
-  }
   return device;
 }
