@@ -27,15 +27,15 @@ textarea {
   overflow: clip;
 }
 
+/* The app measures its frame from the root element, so that is what takes the size of a phone. */
 @media (min-width: 520px) {
-  body {
-    display: grid;
-    place-items: center;
+  :root {
+    width: 390px;
+    height: min(844px, 100vh);
+    margin: max(0px, 50vh - 422px) auto 0;
   }
 
   #root {
-    width: 390px;
-    height: min(844px, 100vh) !important;
     border-radius: 28px;
     box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
   }
