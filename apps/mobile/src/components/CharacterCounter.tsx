@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { countCharacters } from '../lib/text';
+import { useIsNarrowScreen } from '../lib/useIsNarrowScreen';
 import { AppText } from './AppText';
 import { ProgressRing } from './ProgressRing';
 import { Row } from './Row';
 
 export function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   const characterCount = countCharacters(text);
   const isOverLimit = characterCount > limit;
 
@@ -17,10 +19,12 @@ export function CharacterCounter({ text, limit }: { text: string; limit: number 
         </AppText>
         {`/${limit}`}
       </AppText>
-      <ProgressRing
-        fraction={characterCount / limit}
-        color={isOverLimit ? 'dangerText' : 'primary'}
-      />
+      {!isNarrow && (
+        <ProgressRing
+          fraction={characterCount / limit}
+          color={isOverLimit ? 'dangerText' : 'primary'}
+        />
+      )}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { radii, shadows, spacing } from '@degul/theme';
+import { radii, shadows } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+
     borderRadius: radii.pill,
   },
   selectedSegment: {

@@ -29,7 +29,7 @@ export function ComposeToolbar({
   return (
     <BottomBar>
       <Row>
-        <Row style={styles.chips}>
+        <Row wrap style={styles.chips}>
           <Chip
             icon="image-outline"
             label={t('photos.add')}

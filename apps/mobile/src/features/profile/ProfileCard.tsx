@@ -2,12 +2,12 @@ import type { Author } from '@degul/api-client';
 import { spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { useIsNarrowScreen } from '../../lib/useIsNarrowScreen';
 
 interface ProfileCardProps {
   author: Author;
@@ -17,7 +17,7 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ author, subtitle, action, children }: ProfileCardProps): ReactNode {
-  const isNarrow = useSafeAreaFrame().width < 360;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Card style={styles.card}>
@@ -31,8 +31,9 @@ export function ProfileCard({ author, subtitle, action, children }: ProfileCardP
             {subtitle}
           </AppText>
         </View>
-        {action}
+        {!isNarrow && action}
       </Row>
+      {isNarrow && action}
       {children}
     </Card>
   );
