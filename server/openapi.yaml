@@ -741,8 +741,10 @@ paths:
   /moderation/actions:
     post:
       operationId: applyModerationAction
-      summary: Hide or unhide content, or dismiss its reports; for moderators
-      description: Hiding marks the open reports as actioned. A `user` target can only be dismissed.
+      summary: Hide or unhide content, reset a profile, or dismiss reports; for moderators
+      description: |
+        `hide` and `unhide` apply to content, and to a store together with its store posts. `reset_profile` gives
+        a `user` a random nickname and deletes the avatar. `hide` and `reset_profile` mark the open reports as actioned.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ModerationAction' } } }
@@ -1298,7 +1300,9 @@ components:
       enum: [comment, reply, like, review, store_post, goods_seen, content_hidden, content_restored, report_actioned, report_dismissed]
     Notification:
       type: object
-      description: It opens `postId` if that is present, and otherwise `store`. Moderation results have no `actor`.
+      description: |
+        It opens `postId` if that is present, and otherwise `store`. Moderation results have no `actor`.
+        `content_hidden` without `postId` and `store` means that a moderator reset the recipient's profile.
       required: [id, type, actorCount, isRead, createdAt]
       properties:
         id: { type: string, format: uuid }
@@ -1390,12 +1394,12 @@ components:
         openCount: { type: integer, description: The number of targets with open reports. }
     ModerationAction:
       type: object
-      description: Hiding requires a `reason`.
+      description: '`hide` and `reset_profile` require a `reason`.'
       required: [targetType, targetId, action]
       properties:
         targetType: { $ref: '#/components/schemas/TargetType' }
         targetId: { type: string, format: uuid }
-        action: { type: string, enum: [hide, unhide, dismiss] }
+        action: { type: string, enum: [hide, unhide, dismiss, reset_profile] }
         reason: { $ref: '#/components/schemas/ReportReason' }
 
     ClientMessage:

@@ -2,7 +2,9 @@ package accounts
 
 import (
 	"context"
+	"crypto/rand"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -60,6 +62,21 @@ func (s *Service) UpdateProfile(ctx context.Context, viewer access.Viewer, input
 		return User{}, fmt.Errorf("update profile of user %s: %w", viewer.UserID, err)
 	}
 	return s.GetUser(ctx, viewer.UserID)
+}
+
+// ResetProfile replaces the nickname of userID with a random one and deletes the avatar. An account
+// without a nickname stays without one.
+func (s *Service) ResetProfile(ctx context.Context, tx *transaction.Tx, userID uuid.UUID) error {
+	nickname := "degul" + strings.ToLower(rand.Text()[:8])
+	_, err := tx.Exec(ctx, `
+		UPDATE users
+		SET nickname = $2, nickname_key = $3
+		WHERE id = $1 AND nickname IS NOT NULL`,
+		userID, nickname, textnorm.BuildKey(nickname))
+	if err != nil {
+		return err
+	}
+	return s.setAvatar(ctx, tx, userID, "")
 }
 
 func (s *Service) setAvatar(ctx context.Context, tx *transaction.Tx, userID uuid.UUID, avatarURL string) error {

@@ -34,13 +34,13 @@ func (a *App) createServices(cfg config.Config, dependencies Dependencies) httpa
 		Goods:         &goods.Service{Pool: pool, Transactions: runner, BlockedWords: blockedWords, Now: now},
 		Notifications: &notifications.Service{Pool: pool, Transactions: runner},
 	}
-	services.Moderation = &moderation.Service{
-		Pool: pool, Transactions: runner, Now: now,
-		Mailer: dependencies.Mailer, ModeratorEmail: cfg.Operator.ModeratorEmail,
-	}
 	services.Accounts = &accounts.Service{
 		Pool: pool, Transactions: runner, BlockedWords: blockedWords, Now: now,
 		Media: services.Media,
+	}
+	services.Moderation = &moderation.Service{
+		Pool: pool, Transactions: runner, Now: now,
+		Accounts: services.Accounts, Mailer: dependencies.Mailer, ModeratorEmail: cfg.Operator.ModeratorEmail,
 	}
 	services.Auth = &auth.Service{
 		Pool: pool, Now: now,

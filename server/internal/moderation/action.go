@@ -8,27 +8,25 @@ import (
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
-	"degul.app/server/internal/events"
 	"degul.app/server/internal/notifications"
 	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
-var errModeratorSuspension = apperror.NewForbidden("a moderator cannot be suspended")
-
 // ActionType is what a moderator does to a target.
 type ActionType string
 
-// The action types. Hiding applies to content, suspending to a member, and dismissing to both.
+// The action types. Hiding applies to content, dismissing to any target, and the rest to a member.
 const (
-	ActionHide      ActionType = "hide"
-	ActionUnhide    ActionType = "unhide"
-	ActionDismiss   ActionType = "dismiss"
-	ActionSuspend   ActionType = "suspend"
-	ActionUnsuspend ActionType = "unsuspend"
+	ActionHide         ActionType = "hide"
+	ActionUnhide       ActionType = "unhide"
+	ActionDismiss      ActionType = "dismiss"
+	ActionSuspend      ActionType = "suspend"
+	ActionUnsuspend    ActionType = "unsuspend"
+	ActionResetProfile ActionType = "reset_profile"
 )
 
-// Action is a moderator's decision. Reason is required for ActionHide.
+// Action is a moderator's decision. Reason is required for ActionHide and ActionResetProfile.
 type Action struct {
 	Type   ActionType
 	Target Target
@@ -36,7 +34,7 @@ type Action struct {
 }
 
 // ApplyAction applies and logs action, and resolves the open reports that it answers. The viewer
-// must be a moderator. Repeating an action changes nothing, and deleted content stays deleted.
+// must be a moderator. An action can be repeated, and deleted content stays deleted.
 func (s *Service) ApplyAction(ctx context.Context, viewer access.Viewer, action Action) error {
 	if err := viewer.CheckIsModerator(); err != nil {
 		return err
@@ -70,15 +68,17 @@ func (s *Service) ApplyAction(ctx context.Context, viewer access.Viewer, action 
 }
 
 func checkAction(action Action) error {
-	if (action.Type == ActionHide || action.Type == ActionUnhide) && action.Target.Type == TargetUser {
+	isContentAction := action.Type == ActionHide || action.Type == ActionUnhide
+	isContentTarget := action.Target.Type != TargetUser
+	if action.Type != ActionDismiss && isContentAction != isContentTarget {
 		return apperror.NewInvalidField("action", apperror.FieldInvalid,
-			"action %q does not apply to targetType %q", action.Type, TargetUser)
+			"action %q does not apply to targetType %q", action.Type, action.Target.Type)
 	}
-	if action.Type != ActionHide {
+	if action.Type != ActionHide && action.Type != ActionResetProfile {
 		return nil
 	}
 	if action.Reason == nil {
-		return apperror.NewInvalidField("reason", apperror.FieldRequired, "reason is required when action is %q", ActionHide)
+		return apperror.NewInvalidField("reason", apperror.FieldRequired, "reason is required when action is %q", action.Type)
 	}
 	return checkReason(action.Target, *action.Reason)
 }
@@ -92,35 +92,17 @@ func (s *Service) updateTarget(ctx context.Context, tx *transaction.Tx, action A
 	case ActionSuspend:
 		return s.suspendUser(ctx, tx, target.ID)
 	case ActionUnsuspend:
-		_, err := tx.Exec(ctx, `UPDATE users SET suspended_at = NULL WHERE id = $1`, target.ID)
-		return err
+		return unsuspendUser(ctx, tx, target.ID)
+	case ActionResetProfile:
+		return s.resetProfile(ctx, tx, target, action.Reason)
 	default:
 		return nil
 	}
 }
 
-// setHiddenReason hides target, or unhides it if reason is nil. Triggers adjust the counters.
-func (s *Service) setHiddenReason(ctx context.Context, tx *transaction.Tx, target targetDetails, reason *access.Reason) error {
-	status, notificationType := access.StatusHidden, notifications.TypeContentHidden
-	if reason == nil {
-		status, notificationType = access.StatusActive, notifications.TypeContentRestored
-	}
-
-	_, err := tx.Exec(ctx, `
-		UPDATE `+targetTables[target.Type].name+`
-		SET hidden_reason = $2, status = CASE WHEN status = 'deleted' THEN status ELSE $3 END
-		WHERE id = $1`,
-		target.ID, reason, status)
-	if err != nil || target.Status == status || target.Status == access.StatusDeleted {
-		return err
-	}
-
-	if target.PostID != nil {
-		tx.PublishEvent(events.NewPostUpdate(*target.PostID))
-	}
-	if target.StoreID != nil {
-		tx.PublishEvent(events.NewStoreUpdate(*target.StoreID))
-	}
+func (s *Service) notifyAuthor(
+	ctx context.Context, tx *transaction.Tx, target targetDetails, notificationType notifications.Type, reason *access.Reason,
+) error {
 	return notifications.EnqueueActivity(ctx, tx, notifications.Activity{
 		ID:           postgres.NewID(),
 		Type:         notificationType,
@@ -129,16 +111,4 @@ func (s *Service) setHiddenReason(ctx context.Context, tx *transaction.Tx, targe
 		Reason:       reason,
 		OccurredAt:   s.Now(),
 	})
-}
-
-func (s *Service) suspendUser(ctx context.Context, tx *transaction.Tx, userID uuid.UUID) error {
-	suspended, err := tx.Exec(ctx, `
-		UPDATE users
-		SET suspended_at = coalesce(suspended_at, $2)
-		WHERE id = $1 AND role = 'member'`,
-		userID, s.Now())
-	if err == nil && suspended.RowsAffected() == 0 {
-		return errModeratorSuspension
-	}
-	return err
 }

@@ -7,6 +7,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/mail"
 	"degul.app/server/internal/transaction"
 )
@@ -30,6 +31,7 @@ type Mailer interface {
 type Service struct {
 	Pool           *pgxpool.Pool
 	Transactions   *transaction.Runner
+	Accounts       *accounts.Service
 	Mailer         Mailer
 	ModeratorEmail string
 	Now            func() time.Time

@@ -16,9 +16,10 @@ var resolutions = map[ActionType]struct {
 	state            ReportState
 	notificationType notifications.Type
 }{
-	ActionHide:    {StateActioned, notifications.TypeReportActioned},
-	ActionSuspend: {StateActioned, notifications.TypeReportActioned},
-	ActionDismiss: {StateDismissed, notifications.TypeReportDismissed},
+	ActionHide:         {StateActioned, notifications.TypeReportActioned},
+	ActionSuspend:      {StateActioned, notifications.TypeReportActioned},
+	ActionResetProfile: {StateActioned, notifications.TypeReportActioned},
+	ActionDismiss:      {StateDismissed, notifications.TypeReportDismissed},
 }
 
 // resolveReports closes the open reports of target if action answers them, and notifies the reporters.
