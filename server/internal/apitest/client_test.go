@@ -111,3 +111,17 @@ func encodeBody(t *testing.T, body any) []byte {
 	require.NoError(t, err)
 	return encoded
 }
+
+// listAllPages follows nextCursor from path, which must have a query string.
+func listAllPages[Item any](t *testing.T, client *testClient, path string) []Item {
+	t.Helper()
+	var items []Item
+	for cursor := new(""); cursor != nil; {
+		page := decodeBody[struct {
+			Items      []Item
+			NextCursor *string
+		}](t, client.get(t, path+"&cursor="+*cursor), http.StatusOK)
+		items, cursor = append(items, page.Items...), page.NextCursor
+	}
+	return items
+}

@@ -127,3 +127,12 @@ func (f *contentFixture) listRoutesShowing(t *testing.T, viewer *testClient, con
 	}
 	return routeNames
 }
+
+func newHiddenContentFixture(t *testing.T) *contentFixture {
+	t.Helper()
+	fixture := newContentFixture(t)
+	for _, contentType := range contentTypes {
+		fixture.moderator.hideTarget(t, fixture.getTarget(contentType))
+	}
+	return fixture
+}

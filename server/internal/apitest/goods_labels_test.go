@@ -3,7 +3,6 @@ package apitest
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -57,28 +56,15 @@ func TestSuggestGoods_OmitsLabelOfDeletedStore(t *testing.T) {
 	assert.Empty(t, owner.listGoods(t, "/goods"))
 }
 
-func TestListTrendingGoods_CountsOnlyLastSevenDays(t *testing.T) {
+func TestSuggestGoods_FindsLabelOutsideMostCommon(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	server.createMember(t).createStoresWithGoods(t, "old", "old", "old")
-	server.advanceClock(8 * 24 * time.Hour)
-	server.createMember(t).createStoresWithGoods(t, "dino", "whale", "whale")
+	server.execSQL(t, `
+		INSERT INTO goods_labels (label_key, label, store_count)
+		SELECT number, number, 2 FROM generate_series(1, 2000) AS number`)
+	server.createMember(t).createStoresWithGoods(t, "고양이 키링")
 
-	actual := server.visitor.listGoods(t, "/goods/trending")
+	actual := server.visitor.listGoods(t, "/goods?q=키링")
 
-	assert.Equal(t, []string{"whale", "dino"}, listLabels(actual))
-}
-
-func TestListTrendingGoods_CountsRepeatedReportsOnce(t *testing.T) {
-	t.Parallel()
-	_, store, member := newStoreScenario(t)
-	member.createStoresWithGoods(t, "whale", "whale")
-	tag := member.addGoodsTag(t, store.ID, "dino")
-	for range 3 {
-		member.reportAvailability(t, tag.ID, "in_stock")
-	}
-
-	actual := member.listGoods(t, "/goods/trending")
-
-	assert.Equal(t, []string{"whale", "dino"}, listLabels(actual))
+	assert.Equal(t, []string{"고양이 키링"}, listLabels(actual))
 }

@@ -40,3 +40,12 @@ func TestUploadImage_ThumbnailHasAtMostQuarterOfBytes(t *testing.T) {
 
 	assert.LessOrEqual(t, len(member.get(t, upload.ThumbnailURL).body), len(photo)/4)
 }
+
+func TestUploadImage_CreatesThumbnail(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	upload := member.uploadFile(t, encodeJPEG(t, 1440, 100))
+
+	assert.Equal(t, image.Pt(720, 50), member.downloadImage(t, upload.ThumbnailURL).Bounds().Size())
+}

@@ -21,24 +21,6 @@ func (c *testClient) hideTarget(t *testing.T, target target) {
 	c.applyAction(t, "hide", target)
 }
 
-func buildSuspensionPath(member *testClient) string {
-	return "/moderation/suspensions/" + member.User.ID.String()
-}
-
-func (c *testClient) suspendMember(t *testing.T, member *testClient) {
-	t.Helper()
-	requireStatus(t, c.put(t, buildSuspensionPath(member), nil), http.StatusNoContent)
-}
-
-func newHiddenContentFixture(t *testing.T) *contentFixture {
-	t.Helper()
-	fixture := newContentFixture(t)
-	for _, contentType := range contentTypes {
-		fixture.moderator.hideTarget(t, fixture.getTarget(contentType))
-	}
-	return fixture
-}
-
 func TestHide_ShowsReasonToAuthor(t *testing.T) {
 	t.Parallel()
 

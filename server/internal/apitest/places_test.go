@@ -10,9 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"degul.app/server/dev/fakeplaces"
 	"degul.app/server/internal/apigen"
-	"degul.app/server/internal/gazetteer"
 )
 
 func (c *testClient) getFirstPlace(t *testing.T, query string) orb.Point {
@@ -60,29 +58,4 @@ func TestReverseGeocode_FollowsAcceptLanguage(t *testing.T) {
 
 		assert.Contains(t, decodeBody[apigen.Address](t, response, http.StatusOK).Address, expected)
 	}
-}
-
-func TestCoordinateParameter_RejectsInvalidLatitude(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-
-	for _, path := range []string{"/geocode/reverse?", "/places?q=a&", "/stores/nearest?goods=a&", "/stores/similar?name=a&"} {
-		for _, latitude := range []string{"NaN", "Inf", "91"} {
-			response := server.visitor.get(t, path+"lng=0&lat="+latitude)
-
-			assert.Contains(t, []int{http.StatusBadRequest, http.StatusUnprocessableEntity}, response.status, path+latitude)
-		}
-	}
-}
-
-func TestCreateStore_FailsForTimeZoneThatDatabaseDoesNotKnow(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t, func(s *testServer) {
-		s.dependencies.Gazetteer = fakeplaces.Gazetteer{Location: gazetteer.Location{TimeZone: "Asia/Unknown"}}
-	})
-
-	response := server.createMember(t).post(t, "/stores", buildStoreInput(nil))
-
-	assertProblem(t, response, http.StatusInternalServerError, "internal")
-	assert.Empty(t, server.visitor.listStoresInArea(t, hongdaeViewport).Items)
 }

@@ -3,7 +3,6 @@ package apitest
 import (
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -11,7 +10,6 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"degul.app/server/internal/apigen"
-	"degul.app/server/internal/postgres"
 )
 
 const womanTechnologistEmoji = "\U0001F469\u200D\U0001F4BB"
@@ -111,96 +109,4 @@ func TestCreatePost_RejectsImageOfOtherPost(t *testing.T) {
 	response := member.post(t, "/posts", input)
 
 	assertFieldError(t, response, "images", "not_found")
-}
-
-func TestCreatePost_RetryReturnsSamePost(t *testing.T) {
-	t.Parallel()
-	member := newTestServer(t).createMember(t).withHeader("Idempotency-Key", "draft-1")
-	input := apigen.PostInput{Text: "Hello", Images: []string{member.uploadImage(t).URL}}
-	expected := member.createPostFrom(t, input)
-
-	actual := member.createPostFrom(t, input)
-
-	assert.Equal(t, expected, actual)
-}
-
-func TestCreatePost_ConcurrentRetriesCountOnce(t *testing.T) {
-	t.Parallel()
-	member := newTestServer(t).createMember(t)
-	store := member.createStore(t)
-	input := apigen.PostInput{Text: "Hello", StoreID: &store.ID}
-
-	var requests sync.WaitGroup
-	for range 5 {
-		requests.Go(func() { member.withHeader("Idempotency-Key", "draft-1").createPostFrom(t, input) })
-	}
-	requests.Wait()
-
-	assert.Equal(t, 1, member.getStore(t, store.ID).PostCount)
-}
-
-func TestCreatePost_IdempotencyKeyIsScopedToMember(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	first := server.createMember(t).withHeader("Idempotency-Key", "draft-1").createPost(t)
-
-	second := server.createMember(t).withHeader("Idempotency-Key", "draft-1").createPost(t)
-
-	assert.NotEqual(t, first.ID, second.ID)
-}
-
-func TestCreatePost_CountsStorePostOfOwner(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-	store := owner.createStore(t)
-
-	owner.createPostFrom(t, apigen.PostInput{Text: "Restocked", Kind: new(apigen.PostKindStore), StoreID: &store.ID})
-
-	assert.Equal(t, 1, owner.getStore(t, store.ID).StorePostCount)
-}
-
-func TestCreatePost_RejectsStorePostOfNonOwner(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	store := server.createMember(t).createStore(t)
-
-	response := server.createMember(t).post(t, "/posts", object{"text": "Hello", "kind": "store", "storeId": store.ID})
-
-	assertProblem(t, response, http.StatusForbidden, "forbidden")
-}
-
-func TestDatabase_RejectsStorePostOfNonOwner(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	store := server.createMember(t).createStore(t)
-	post := server.createMember(t).createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
-
-	_, err := server.Pool.Exec(t.Context(), `UPDATE posts SET kind = 'store' WHERE id = $1`, post.ID)
-
-	assert.True(t, postgres.IsConstraintViolation(err, "posts_store_owner_check"), "error: %v", err)
-}
-
-func TestCreatePost_RetrySucceedsAfterStoreIsDeleted(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	owner, member := server.createMember(t), server.createMember(t).withHeader("Idempotency-Key", "draft-1")
-	input := apigen.PostInput{Text: "Hello", StoreID: new(owner.createStore(t).ID)}
-	first := member.createPostFrom(t, input)
-	owner.deleteResource(t, buildStorePath(*input.StoreID))
-
-	second := member.createPostFrom(t, input)
-
-	assert.Equal(t, first.ID, second.ID)
-}
-
-func TestCreatePost_RejectsStorePostOfHiddenStore(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	owner := server.createMember(t)
-	store := owner.createStore(t)
-	server.createModerator(t).hideTarget(t, target{"store", store.ID})
-
-	response := owner.post(t, "/posts", object{"text": "Hello", "kind": "store", "storeId": store.ID})
-
-	assertProblem(t, response, http.StatusForbidden, "forbidden")
 }

@@ -25,24 +25,6 @@ func (c *testClient) listPosts(t *testing.T, query string) apigen.PostPage {
 	return decodeBody[apigen.PostPage](t, c.get(t, "/posts?"+query), http.StatusOK)
 }
 
-// listAllPages follows nextCursor from path, which must have a query string.
-func listAllPages[Item any](t *testing.T, client *testClient, path string) []Item {
-	t.Helper()
-	var items []Item
-	for cursor := new(""); cursor != nil; {
-		page := decodeBody[struct {
-			Items      []Item
-			NextCursor *string
-		}](t, client.get(t, path+"&cursor="+*cursor), http.StatusOK)
-		items, cursor = append(items, page.Items...), page.NextCursor
-	}
-	return items
-}
-
-func withFixedClock(now time.Time) serverOption {
-	return func(s *testServer) { s.dependencies.Now = func() time.Time { return now } }
-}
-
 func TestListPosts_ReturnsNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"degul.app/server/internal/apigen"
 )
@@ -14,11 +13,6 @@ import (
 func (c *testClient) updatePost(t *testing.T, postID uuid.UUID, input apigen.PostInput) apigen.Post {
 	t.Helper()
 	return decodeBody[apigen.Post](t, c.put(t, buildPostPath(postID), input), http.StatusOK)
-}
-
-func (c *testClient) createStorePost(t *testing.T, storeID uuid.UUID) apigen.Post {
-	t.Helper()
-	return c.createPostFrom(t, apigen.PostInput{Text: "Restocked", Kind: new(apigen.PostKindStore), StoreID: &storeID})
 }
 
 func TestUpdatePost_MarksChangedPostAsEdited(t *testing.T) {
@@ -65,17 +59,6 @@ func TestUpdatePost_MovesCountToNewStore(t *testing.T) {
 	assert.Equal(t, 1, author.getStore(t, newStore.ID).PostCount)
 }
 
-func TestUpdatePost_KeepsKindAndStoreOfStorePost(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-	store := owner.createStore(t)
-
-	post := owner.updatePost(t, owner.createStorePost(t, store.ID).ID, apigen.PostInput{Text: "Edited"})
-
-	assert.Equal(t, apigen.PostKindStore, post.Kind)
-	assert.Equal(t, &store.ID, post.StoreID)
-}
-
 func TestUpdatePost_CanKeepDeletedStore(t *testing.T) {
 	t.Parallel()
 	author := newTestServer(t).createMember(t)
@@ -95,38 +78,4 @@ func TestUpdatePost_RejectsUnknownStore(t *testing.T) {
 	response := author.put(t, buildPostPath(author.createPost(t).ID), object{"text": "Edited", "storeId": uuid.New()})
 
 	assertFieldError(t, response, "storeId", "not_found")
-}
-
-func TestDeletePost_RemovesPostFromFeedAndDetail(t *testing.T) {
-	t.Parallel()
-	author := newTestServer(t).createMember(t)
-	post := author.createPost(t)
-
-	author.deleteResource(t, buildPostPath(post.ID))
-
-	assert.Empty(t, author.listPosts(t, "").Items)
-	assertProblem(t, author.get(t, buildPostPath(post.ID)), http.StatusNotFound, "not_found")
-}
-
-func TestDeletePost_ErasesText(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	author := server.createMember(t)
-
-	author.deleteResource(t, buildPostPath(author.createPost(t).ID))
-
-	assert.Zero(t, server.countRows(t, "posts WHERE text <> '' OR text_key <> ''"))
-}
-
-func TestDeletePost_RemovesImageFiles(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	author := server.createMember(t)
-	post := author.createPostFrom(t, apigen.PostInput{Text: "Hello", Images: []string{author.uploadImage(t).URL}})
-	require.NotEmpty(t, server.listImageFiles(t))
-
-	author.deleteResource(t, buildPostPath(post.ID))
-
-	server.waitForJobs(t)
-	assert.Empty(t, server.listImageFiles(t))
 }

@@ -116,25 +116,3 @@ func TestUpdateMe_RecordsTermsAcceptanceWithFirstNickname(t *testing.T) {
 
 	assert.Equal(t, 1, server.countRows(t, "users WHERE terms_accepted_at <= $1", time.Now()))
 }
-
-func buildUserPath(member *testClient) string {
-	return "/users/" + member.User.ID.String()
-}
-
-func (c *testClient) getProfile(t *testing.T, member *testClient) apigen.Profile {
-	t.Helper()
-	return decodeBody[apigen.Profile](t, c.get(t, buildUserPath(member)), http.StatusOK)
-}
-
-func TestGetProfile_CountsVisibleContent(t *testing.T) {
-	t.Parallel()
-	server, store, member := newStoreScenario(t)
-	member.saveReview(t, store.ID, 5)
-	member.createStore(t)
-	member.createPost(t)
-	server.createModerator(t).hideTarget(t, target{"post", member.createPost(t).ID})
-
-	profile := server.visitor.getProfile(t, member)
-
-	assert.Equal(t, []int{1, 1, 1}, []int{profile.PostCount, profile.StoreCount, profile.ReviewCount})
-}

@@ -90,3 +90,9 @@ func mapItems[Item, Field any](items []Item, getField func(Item) Field) []Field 
 	}
 	return fields
 }
+
+func assertRefusalNames(t *testing.T, response testResponse, expectedCause string) {
+	t.Helper()
+	require.Contains(t, []int{http.StatusBadRequest, http.StatusUnprocessableEntity}, response.status, "%s", response.body)
+	assert.Contains(t, decodeBody[apigen.Problem](t, response, response.status).Detail, expectedCause)
+}

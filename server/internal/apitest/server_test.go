@@ -2,25 +2,18 @@ package apitest
 
 import (
 	"context"
-	"crypto/rand"
 	"log/slog"
 	"net"
-	"net/http"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"degul.app/server/dev/devdb"
 	"degul.app/server/dev/fakeauth"
-	"degul.app/server/internal/accounts"
-	"degul.app/server/internal/apigen"
 	"degul.app/server/internal/app"
 	"degul.app/server/internal/config"
 	"degul.app/server/internal/gazetteer"
@@ -98,14 +91,6 @@ func listenOnLoopback(t *testing.T) net.Listener {
 	return listener
 }
 
-func createTestDatabase(t *testing.T) devdb.Database {
-	t.Helper()
-	database := templateDatabase.WithRandomName("degul_test")
-	require.NoError(t, database.CreateFromTemplate(t.Context(), templateDatabase))
-	t.Cleanup(func() { assert.NoError(t, database.Drop(context.Background())) })
-	return database
-}
-
 func (s *testServer) start(t *testing.T, listener net.Listener) {
 	t.Helper()
 	var err error
@@ -128,58 +113,6 @@ func (s *testServer) advanceClock(duration time.Duration) {
 	s.clockOffset.Add(int64(duration))
 }
 
-// signIn returns a client for the user that token identifies. A new user has no nickname.
-func (s *testServer) signIn(t *testing.T, token string) *testClient {
-	t.Helper()
-	return s.signInWith(t, accounts.ProviderKakao, token)
-}
-
-func (s *testServer) signInWith(t *testing.T, provider accounts.Provider, token string) *testClient {
-	t.Helper()
-	response := s.visitor.post(t, "/auth/"+string(provider), apigen.Credential{Token: token})
-	return &testClient{baseURL: s.visitor.baseURL, Session: decodeBody[apigen.Session](t, response, http.StatusOK)}
-}
-
-func (s *testServer) createMember(t *testing.T) *testClient {
-	t.Helper()
-	member := s.signIn(t, rand.Text())
-	member.setNickname(t, buildRandomNickname())
-	return member
-}
-
-func (s *testServer) createModerator(t *testing.T) *testClient {
-	t.Helper()
-	moderator := s.signIn(t, "moderator"+rand.Text())
-	moderator.setNickname(t, buildRandomNickname())
-	return moderator
-}
-
-// buildRandomNickname uses hexadecimal digits, which cannot spell a blocked word.
-func buildRandomNickname() string {
-	return uuid.NewString()[:13]
-}
-
-// countRows returns the result of "SELECT count(*) FROM " + fromClause.
-func (s *testServer) countRows(t *testing.T, fromClause string, args ...any) int {
-	t.Helper()
-	var rowCount int
-	require.NoError(t, s.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+fromClause, args...).Scan(&rowCount))
-	return rowCount
-}
-
-func (s *testServer) execSQL(t *testing.T, statement string, args ...any) {
-	t.Helper()
-	_, err := s.Pool.Exec(t.Context(), statement, args...)
-	require.NoError(t, err)
-}
-
-// holdLock runs statement in a transaction that stays open until the end of the test.
-func (s *testServer) holdLock(t *testing.T, statement string) pgx.Tx {
-	t.Helper()
-	tx, err := s.Pool.Begin(t.Context())
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = tx.Rollback(context.Background()) })
-	_, err = tx.Exec(t.Context(), statement)
-	require.NoError(t, err)
-	return tx
+func withFixedClock(now time.Time) serverOption {
+	return func(s *testServer) { s.dependencies.Now = func() time.Time { return now } }
 }

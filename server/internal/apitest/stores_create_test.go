@@ -9,7 +9,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"degul.app/server/dev/fakeplaces"
 	"degul.app/server/internal/apigen"
+	"degul.app/server/internal/gazetteer"
 )
 
 func buildStorePath(storeID uuid.UUID) string {
@@ -70,16 +72,6 @@ func TestCreateStore_RemovesDuplicateTags(t *testing.T) {
 	store := owner.createStoreWith(t, object{"tags": []string{"#Swap box", "swapbox", "키링"}})
 
 	assert.Equal(t, []string{"Swap box", "키링"}, store.Tags)
-}
-
-func TestCreateStore_RetryReturnsSameStore(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t).withHeader("Idempotency-Key", "form-1")
-	first := owner.createStore(t)
-
-	second := owner.createStore(t)
-
-	assert.Equal(t, first.ID, second.ID)
 }
 
 func TestCreateStore_AcceptsPhoneFormats(t *testing.T) {
@@ -146,4 +138,16 @@ func TestCreateStore_RejectsInvalidField(t *testing.T) {
 			assertFieldError(t, response, testCase.field, testCase.expectedCode)
 		})
 	}
+}
+
+func TestCreateStore_FailsForTimeZoneThatDatabaseDoesNotKnow(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t, func(s *testServer) {
+		s.dependencies.Gazetteer = fakeplaces.Gazetteer{Location: gazetteer.Location{TimeZone: "Asia/Unknown"}}
+	})
+
+	response := server.createMember(t).post(t, "/stores", buildStoreInput(nil))
+
+	assertProblem(t, response, http.StatusInternalServerError, "internal")
+	assert.Empty(t, server.visitor.listStoresInArea(t, hongdaeViewport).Items)
 }

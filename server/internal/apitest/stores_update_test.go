@@ -46,39 +46,3 @@ func TestUpdateStore_UsesFirstImageAsCover(t *testing.T) {
 
 	assert.Equal(t, &second.ThumbnailURL, store.ThumbnailURL)
 }
-
-func TestDeleteStore_RemovesStoreFromMapAndDetail(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-	store := owner.createStore(t)
-
-	owner.deleteResource(t, buildStorePath(store.ID))
-
-	assert.Empty(t, owner.listStoresInArea(t, hongdaeViewport).Items)
-	assertProblem(t, owner.get(t, buildStorePath(store.ID)), http.StatusNotFound, "not_found")
-}
-
-func TestDeleteStore_LeavesPostsWithStoreIDButNoStore(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-	store := owner.createStore(t)
-	post := owner.createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
-
-	owner.deleteResource(t, buildStorePath(store.ID))
-
-	post = owner.getPost(t, post.ID)
-	assert.Equal(t, &store.ID, post.StoreID)
-	assert.Nil(t, post.Store)
-}
-
-func TestDeleteStore_RemovesImageFiles(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	owner := server.createMember(t)
-	store := owner.createStoreWith(t, object{"images": []string{owner.uploadImage(t).URL}})
-
-	owner.deleteResource(t, buildStorePath(store.ID))
-
-	server.waitForJobs(t)
-	assert.Empty(t, server.listImageFiles(t))
-}

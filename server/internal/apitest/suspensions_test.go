@@ -9,6 +9,15 @@ import (
 	"degul.app/server/internal/apigen"
 )
 
+func buildSuspensionPath(member *testClient) string {
+	return "/moderation/suspensions/" + member.User.ID.String()
+}
+
+func (c *testClient) suspendMember(t *testing.T, member *testClient) {
+	t.Helper()
+	requireStatus(t, c.put(t, buildSuspensionPath(member), nil), http.StatusNoContent)
+}
+
 func TestSuspend_IsShownOnlyToMemberAndModerators(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)

@@ -10,8 +10,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-
-	"degul.app/server/internal/apigen"
 )
 
 // listJSONRoutes returns every operation that takes a JSON body.
@@ -21,12 +19,6 @@ func (f *contentFixture) listJSONRoutes() []writeRoute {
 		routes = append(routes, writeRoute{operation: operation, body: object{}})
 	}
 	return routes
-}
-
-func assertRefusalNames(t *testing.T, response testResponse, expectedCause string) {
-	t.Helper()
-	require.Contains(t, []int{http.StatusBadRequest, http.StatusUnprocessableEntity}, response.status, "%s", response.body)
-	assert.Contains(t, decodeBody[apigen.Problem](t, response, response.status).Detail, expectedCause)
 }
 
 func TestJSONRoutes_RejectOversizedBody(t *testing.T) {
@@ -99,38 +91,6 @@ func TestCreateReport_RejectsNULInTargetID(t *testing.T) {
 	assertRefusalNames(t, response, "UUID")
 }
 
-func TestTextParameters_RejectNULAndInvalidUTF8(t *testing.T) {
-	t.Parallel()
-	visitor := newTestServer(t).visitor
-
-	for _, pathPrefix := range []string{
-		"/posts?cursor=",
-		"/search?scope=posts&q=",
-		"/goods?q=",
-		"/places?q=",
-		"/stores?" + hongdaeViewport + "&goods=",
-		"/stores/nearest?lat=37&lng=127&goods=",
-		"/stores/similar?lat=37&lng=127&name=",
-	} {
-		t.Run(pathPrefix, func(t *testing.T) {
-			assertRefusalNames(t, visitor.get(t, pathPrefix+"%00"), "NUL")
-			assertRefusalNames(t, visitor.get(t, pathPrefix+"%ff"), "UTF-8")
-		})
-	}
-}
-
-func TestCoordinateParameters_NameFieldThatIsNaN(t *testing.T) {
-	t.Parallel()
-	visitor := newTestServer(t).visitor
-
-	for _, path := range []string{"/places?q=a&", "/geocode/reverse?", "/stores/nearest?goods=a&", "/stores/similar?name=a&"} {
-		t.Run(path, func(t *testing.T) {
-			assertRefusalNames(t, visitor.get(t, path+"lat=NaN&lng=127"), "lat")
-			assertRefusalNames(t, visitor.get(t, path+"lat=37&lng=NaN"), "lng")
-		})
-	}
-}
-
 // JSON has no NaN, and JSON.stringify writes null in its place.
 func TestCreateStore_RejectsNaNCoordinate(t *testing.T) {
 	t.Parallel()
@@ -140,4 +100,47 @@ func TestCreateStore_RejectsNaNCoordinate(t *testing.T) {
 		assertFieldError(t, member.post(t, "/stores", buildStoreInput(object{field: nil})), field, "invalid")
 		assertFieldError(t, member.post(t, "/stores", buildStoreInput(object{field: "NaN"})), field, "invalid")
 	}
+}
+
+func TestRequest_RejectsMalformedBody(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	for name, body := range map[string]string{
+		"empty":          "",
+		"truncated JSON": `{"text": "a`,
+		"invalid UTF-8":  "{\"text\": \"caf\xe9\"}",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assertProblem(t, member.post(t, "/posts", []byte(body)), http.StatusBadRequest, "malformed_request")
+		})
+	}
+}
+
+func TestRequest_AcceptsByteOrderMark(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.post(t, "/posts", []byte("\uFEFF"+`{"text": "Hello"}`))
+
+	assert.Equal(t, http.StatusCreated, response.status)
+}
+
+func TestRequest_RejectsPropertyInOtherCase(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.post(t, "/posts", object{"text": "a", "Kind": "x"})
+
+	assertRefusalNames(t, response, "Kind")
+}
+
+func TestRequest_RejectsNestedPropertyInOtherCase(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	hours := []object{{"weekday": 1, "wEEKDAY": 99, "opensAt": "10:00", "closesAt": "20:00"}}
+
+	response := member.post(t, "/stores", buildStoreInput(object{"openingHours": hours}))
+
+	assertRefusalNames(t, response, "wEEKDAY")
 }

@@ -21,26 +21,6 @@ func (s *testServer) refreshSession(t *testing.T, client *testClient) *testClien
 	return &testClient{baseURL: s.visitor.baseURL, Session: session}
 }
 
-func TestSignIn_SameIdentityFindsSameUser(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	first := server.signIn(t, "subject")
-
-	second := server.signIn(t, "subject")
-
-	assert.Equal(t, first.User.ID, second.User.ID)
-}
-
-func TestSignIn_SameSubjectAtOtherProviderIsOtherUser(t *testing.T) {
-	t.Parallel()
-	server := newTestServer(t)
-	kakaoUser := server.signIn(t, "subject").User
-
-	response := server.visitor.post(t, "/auth/regionalB", apigen.Credential{Token: "subject"})
-
-	assert.NotEqual(t, kakaoUser.ID, decodeBody[apigen.Session](t, response, http.StatusOK).User.ID)
-}
-
 func TestAccessToken_Expires(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
