@@ -41,7 +41,7 @@ function createImageFiles() {
   };
 }
 
-export function createTestServices(isOnline) {
+export function createTestServices({ isOnline = true } = {}) {
   return {
     apiUrl,
     MapView: FakeMapView,

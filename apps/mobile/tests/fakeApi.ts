@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
 import { configureHttpClient, httpClient } from '../src/api/httpClient';
@@ -44,6 +45,11 @@ export function buildProblem(status, code, errors) {
   return new StatusResponse(status, { title: code, detail: code, status, code, errors });
 }
 
+/** The handler of a request whose response is lost. */
+export function failWithNetworkError() {
+  return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+}
+
 /** A response that arrives when the test calls `resolve`. */
 export function createPendingResponse() {
   let resolve;
@@ -56,6 +62,10 @@ export function createPendingResponse() {
 /** Lists the requests to `route`, or all requests. */
 export function listRequests(route) {
   return requests.filter((request) => route === undefined || request.route === route);
+}
+
+export function listIdempotencyKeys(route) {
+  return listRequests(route).map(({ headers }) => headers['Idempotency-Key']);
 }
 
 export function resetApi() {

@@ -16,17 +16,9 @@ function buildNavigationState(name, params) {
   return { routes: [{ name: 'Tabs' }, { name, params }] };
 }
 
-async function startApp(services, name, params) {
-  render(<App services={services} initialState={buildNavigationState(name, params)} />);
-  await act(async () => undefined);
-}
-
-/** Starts the whole app on the route `name`, with stand-in services. `viewer` is the signed-in user. */
-export async function renderScreen(
-  name,
-  { params, viewer, isOnline = true, prepareServices } = {},
-) {
-  const services = createTestServices(isOnline);
+/** Starts the whole app with stand-in services. `viewer` is the signed-in user. */
+export async function renderApp({ initialState, viewer, isOnline, prepareServices } = {}) {
+  const services = createTestServices({ isOnline });
   if (viewer) {
     mockRoute('GET /me', () => getSession().user);
     await services.secureStorage.setItem(
@@ -35,11 +27,25 @@ export async function renderScreen(
     );
   }
   await prepareServices?.(services);
-  await startApp(services, name, params);
 
-  async function restartApp() {
-    await terminateApp();
-    await startApp(services, name, params);
+  async function startApp() {
+    render(<App services={services} initialState={initialState} />);
+    await act(async () => undefined);
   }
-  return { user: userEvent.setup(), services, restartApp };
+  await startApp();
+
+  return {
+    user: userEvent.setup(),
+    services,
+    setOnline: (newIsOnline) => act(() => services.network.setOnline(newIsOnline)),
+    async restartApp() {
+      await terminateApp();
+      await startApp();
+    },
+  };
+}
+
+/** Starts the whole app on the route `name`. It takes the options of `renderApp`. */
+export function renderScreen(name, { params, ...options } = {}) {
+  return renderApp({ ...options, initialState: buildNavigationState(name, params) });
 }

@@ -7,7 +7,7 @@ const savedDrafts =
   '{"state":{"feed":{"text":"키링 뽑았어요","images":[{"fileName":"a.jpg"}],"store":{"id":"store-1","name":"Orbit Capsules"},"idempotencyKey":"key-1"}},"version":1}';
 
 it('opens a version 1 draft whole', async () => {
-  const services = createTestServices(true);
+  const services = createTestServices();
   await services.imageFiles.saveResizedCopy('a.jpg');
   await services.keyValueStorage.setItem('post-drafts', savedDrafts);
 
@@ -17,7 +17,7 @@ it('opens a version 1 draft whole', async () => {
 });
 
 it('deletes an image file that no draft uses', async () => {
-  const services = createTestServices(true);
+  const services = createTestServices();
   await services.imageFiles.saveResizedCopy('unused.jpg');
 
   await restoreState(services);
@@ -26,7 +26,7 @@ it('deletes an image file that no draft uses', async () => {
 });
 
 it('keeps the image files when the drafts cannot be read', async () => {
-  const services = createTestServices(true);
+  const services = createTestServices();
   await services.imageFiles.saveResizedCopy('a.jpg');
   services.keyValueStorage.getItem = async (key) =>
     key === 'post-drafts' ? Promise.reject(new Error('storage is busy')) : null;
