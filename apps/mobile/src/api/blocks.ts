@@ -1,8 +1,8 @@
 import { type Author, blockUser, listBlockedUsers, unblockUser } from '@degul/api-client';
 
 import type { PagedQuery } from '../lib/queryState';
+import { removeCachedItems } from './cachedPages';
 import { commentKeys } from './comments';
-import { removeCachedItems } from './pages';
 import { postKeys } from './postCache';
 import { invalidateAllQueries, queryClient } from './queryClient';
 import { reviewKeys } from './reviews';

@@ -9,7 +9,7 @@ import {
 
 import type { PagedQuery } from '../lib/queryState';
 import { normalizeText } from '../lib/text';
-import { updateCachedPages } from './pages';
+import { updateCachedPages } from './cachedPages';
 import { fetchPost, postKeys } from './postCache';
 import { invalidateQueries, persistedQueryOptions } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';

@@ -2,6 +2,7 @@ import { type LikeState, type Post, setLike } from '@degul/api-client';
 import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { getSession } from '../auth/session';
 import { restartPostRequests, updateCachedPost } from './postCache';
 
 /** The intended state of each post whose request is in progress. The cache holds confirmed state only. */
@@ -37,7 +38,12 @@ export async function submitLike(postId: string, liked: boolean): Promise<void> 
 }
 
 async function sendUntilCurrent(postId: string, liked: boolean): Promise<void> {
+  const userId = getSession()?.user.id;
   const { data } = await setLike({ path: { id: postId }, body: { liked } });
+  if (getSession()?.user.id !== userId) {
+    return;
+  }
+
   updateCachedPost(postId, (post) => ({ ...post, ...data }));
   // The intent must outlast the cache's batched notification, or the old state would flash.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));

@@ -1,6 +1,4 @@
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-
-import { queryClient } from './queryClient';
+import type { InfiniteData } from '@tanstack/react-query';
 
 export interface Identified {
   id: string;
@@ -10,6 +8,9 @@ export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** A refetch requests every loaded page in turn, so the app avoids refetching a longer list. */
+export const maxRefetchPageCount = 5;
 
 /** Removes duplicates, which occur when an item's sort value changes between two page requests. */
 export function flattenPages<Item extends Identified>(pages: Page<Item>[]): Item[] {
@@ -24,44 +25,6 @@ export function keepFirstPages<Data>(
   return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
 }
 
-/** Applies `updateItems` to each page of every cached list whose key starts with `queryKey`. */
-export function updateCachedPages<Item>(
-  queryKey: QueryKey,
-  updateItems: (items: Item[], pageIndex: number) => Item[],
-): void {
-  updateCachedQueries<InfiniteData<Page<Item>>>(queryKey, (data) => ({
-    ...data,
-    pages: data.pages.map((page, pageIndex) => ({
-      ...page,
-      items: updateItems(page.items, pageIndex),
-    })),
-  }));
-}
-
-/** Applies `update` to every cached query whose key starts with `queryKey`. Stale data stays stale. */
-export function updateCachedQueries<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    if (query.state.data !== undefined) {
-      // setQueryData clears the invalidated flag, so a zero update time stands in for it.
-      const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
-      queryClient.setQueryData(query.queryKey, update(query.state.data as Data), { updatedAt });
-    }
-  }
-}
-
-export function removeCachedItems<Item>(
-  queryKey: QueryKey,
-  shouldRemove: (item: Item) => boolean,
-): void {
-  updateCachedPages<Item>(queryKey, (items) => items.filter((item) => !shouldRemove(item)));
-}
-
-export function findCachedItem<Item extends Identified>(
-  queryKey: QueryKey,
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-    .flatMap(([, data]) => flattenPages(data?.pages ?? []))
-    .find((item) => item.id === id);
+export function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
 }

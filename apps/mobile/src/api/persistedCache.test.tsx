@@ -1,26 +1,22 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../tests/createTestServices';
 import { mockRoute } from '../../tests/fakeApi';
 import { buildPage, buildPost, buildStore, currentUser } from '../../tests/fixtures';
+import { findSavedCache } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
-import { cacheStorageKey } from './persistedCache';
+import { startSavingCache } from './persistedCache';
 import { postKeys } from './postCache';
 import { persistedQueryOptions, queryClient } from './queryClient';
 
-function waitUntilSaved(services, text) {
-  return waitFor(() => {
-    const savedCache = services.keyValueStorage.items.get(cacheStorageKey);
-    expect(savedCache).toContain(text);
-    return savedCache;
-  });
-}
-
 beforeEach(() => mockRoute('GET /posts', buildPage([buildPost()])));
 
+afterEach(() => jest.useRealTimers());
+
 it('shows the feed after a cold start offline', async () => {
-  const { services, restartApp } = await renderScreen('Feed');
-  await waitUntilSaved(services, 'Got the rare one!');
-  act(() => services.network.setOnline(false));
+  const { services, setOnline, restartApp } = await renderScreen('Feed');
+  await findSavedCache(services, 'Got the rare one!');
+  setOnline(false);
 
   await restartApp();
 
@@ -29,11 +25,11 @@ it('shows the feed after a cold start offline', async () => {
 
 it('shows a store after a cold start offline', async () => {
   mockRoute('GET /stores/store-1', buildStore({ description: '180 machines' }));
-  const { services, restartApp } = await renderScreen('StoreDetail', {
+  const { services, setOnline, restartApp } = await renderScreen('StoreDetail', {
     params: { storeId: 'store-1' },
   });
-  await waitUntilSaved(services, '180 machines');
-  act(() => services.network.setOnline(false));
+  await findSavedCache(services, '180 machines');
+  setOnline(false);
 
   await restartApp();
 
@@ -41,9 +37,9 @@ it('shows a store after a cold start offline', async () => {
 });
 
 it("does not restore another account's cache", async () => {
-  const { services, restartApp } = await renderScreen('Feed', { viewer: currentUser });
-  await waitUntilSaved(services, 'Got the rare one!');
-  act(() => services.network.setOnline(false));
+  const { services, setOnline, restartApp } = await renderScreen('Feed', { viewer: currentUser });
+  await findSavedCache(services, 'Got the rare one!');
+  setOnline(false);
   await services.secureStorage.removeItem('session');
 
   await restartApp();
@@ -66,7 +62,7 @@ it('saves 60 of 1,000 loaded posts', async () => {
     queryFn: () => ({ pages, pageParams: pages.map(() => 'next') }),
   });
 
-  const savedCache = await waitUntilSaved(services, 'Got the rare one!');
+  const savedCache = await findSavedCache(services, 'Got the rare one!');
   expect(savedCache.match(/Got the rare one!/g)).toHaveLength(60);
 });
 
@@ -80,5 +76,17 @@ it('stays under the size limit of one stored value', async () => {
   );
   await loadQuery('last', 'last query');
 
-  expect(Buffer.byteLength(await waitUntilSaved(services, 'last query'))).toBeLessThan(2_000_000);
+  expect(Buffer.byteLength(await findSavedCache(services, 'last query'))).toBeLessThan(2_000_000);
+});
+
+it('leaves no timer running after it is stopped', async () => {
+  jest.useFakeTimers();
+  const stopSaving = startSavingCache(createTestServices().keyValueStorage);
+  queryClient.setQueryData(['first'], 'data');
+  queryClient.setQueryData(['second'], 'data');
+  await jest.advanceTimersByTimeAsync(1);
+
+  stopSaving();
+
+  expect(jest.getTimerCount()).toBe(0);
 });

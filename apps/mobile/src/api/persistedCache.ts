@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type InfiniteData, type Query } from '@tanstack/react-query';
+import { hashKey, type Query } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -8,7 +8,7 @@ import {
 
 import { getSession } from '../auth/session';
 import type { KeyValueStorage } from '../services/types';
-import { keepFirstPages } from './pages';
+import { isPagedData, keepFirstPages } from './pages';
 import { postKeys } from './postCache';
 import { persistedQueryOptions, queryClient } from './queryClient';
 
@@ -22,6 +22,7 @@ const maxQueryCount = 60;
 const maxPagesPerList = 3;
 /** At 3 bytes a character, this stays under Android's limit of about 2 MB for one value. */
 const maxCharacterCount = 600_000;
+const saveDelayMs = 1000;
 
 /** A cache that another account or format version saved is discarded. */
 function getCacheOwner(): string {
@@ -30,10 +31,6 @@ function getCacheOwner(): string {
 
 function shouldSaveQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && state.data !== undefined;
-}
-
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
 /** Drops later pages, and the last error, whose request holds the access token. */
@@ -91,16 +88,30 @@ export function startSavingCache(storage: KeyValueStorage): () => void {
     storage,
     key: cacheStorageKey,
     serialize: serializeCache,
+    // The library's throttle cannot be canceled, so `saveTimer` takes its place.
+    throttleTime: 0,
   });
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  return queryClient.getQueryCache().subscribe(({ type }) => {
+  function saveCache(): void {
+    saveTimer = undefined;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      buster: getCacheOwner(),
+      dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
+    });
+  }
+
+  // A snapshot within the event would include the queries that a sign-out has not discarded yet.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
     if (type === 'updated' || type === 'removed') {
-      void persistQueryClientSave({
-        queryClient,
-        persister,
-        buster: getCacheOwner(),
-        dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
-      });
+      saveTimer ??= setTimeout(saveCache, saveDelayMs);
     }
   });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(saveTimer);
+  };
 }

@@ -1,7 +1,7 @@
 import { getPost, type ListPostsData, type Post } from '@degul/api-client';
 
+import { removeCachedItems, updateCachedPages, updateCachedQueries } from './cachedPages';
 import { isNotFoundError } from './errors';
-import { removeCachedItems, updateCachedPages, updateCachedQueries } from './pages';
 import { queryClient } from './queryClient';
 
 export type PostFilter = Pick<NonNullable<ListPostsData['query']>, 'storeId' | 'authorId' | 'kind'>;

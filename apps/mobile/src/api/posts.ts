@@ -11,9 +11,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '../lib/queryState';
 import { normalizeText } from '../lib/text';
+import { findCachedItem, removeCachedItems, updateCachedPages } from './cachedPages';
 import { commentKeys } from './comments';
 import { getPendingLike } from './likes';
-import { findCachedItem, removeCachedItems, updateCachedPages } from './pages';
 import {
   fetchPost,
   type PostFilter,

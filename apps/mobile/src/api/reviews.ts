@@ -9,7 +9,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '../lib/queryState';
-import { removeCachedItems } from './pages';
+import { removeCachedItems } from './cachedPages';
 import { profileKeys } from './profiles';
 import { invalidateQueries, persistedQueryOptions } from './queryClient';
 import { storeKeys } from './storeCache';

@@ -1,6 +1,6 @@
 import type { Store, StoreArea, StoreSummary } from '@degul/api-client';
 
-import { findCachedItem, updateCachedQueries } from './pages';
+import { findCachedItem, updateCachedQueries } from './cachedPages';
 import { queryClient } from './queryClient';
 
 export const storeKeys = {

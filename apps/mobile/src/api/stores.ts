@@ -11,7 +11,7 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '../lib/queryState';
-import { removeCachedItems } from './pages';
+import { removeCachedItems } from './cachedPages';
 import { postKeys } from './postCache';
 import { invalidateAllQueries, persistedQueryOptions, queryClient } from './queryClient';
 import { refetchForMessage, useChannel } from './realtime/useChannel';

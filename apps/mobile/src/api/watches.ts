@@ -1,7 +1,7 @@
 import { createWatch, deleteWatch, listWatches, type Watch } from '@degul/api-client';
 
 import type { PagedQuery } from '../lib/queryState';
-import { removeCachedItems } from './pages';
+import { removeCachedItems } from './cachedPages';
 import { invalidateQueries } from './queryClient';
 import { storeKeys } from './storeCache';
 import { usePagedQuery } from './usePagedQuery';

@@ -1,8 +1,14 @@
 import { getMe } from '@degul/api-client';
-import { waitFor } from '@testing-library/react-native';
 
-import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
+import {
+  buildProblem,
+  createPendingResponse,
+  failWithNetworkError,
+  listRequests,
+  mockRoute,
+} from '../../tests/fakeApi';
 import { buildSession, currentUser } from '../../tests/fixtures';
+import { findRequest } from '../../tests/queries';
 import { getSession, setSession } from './session';
 
 const unauthorized = buildProblem(401, 'unauthenticated');
@@ -46,7 +52,7 @@ it('signs out when the replayed request is rejected', async () => {
 
 it.each([
   ['fails with 503', buildProblem(503, 'unavailable')],
-  ['response is lost', () => Promise.reject(new Error('Network Error'))],
+  ['response is lost', failWithNetworkError],
 ])('stays signed in when the refresh %s', async (_name, response) => {
   mockRoute('POST /auth/refresh', response);
 
@@ -55,15 +61,31 @@ it.each([
   expect(getSession()).toEqual(buildSession());
 });
 
-it('does not restore a session that ended during the refresh', async () => {
-  const refreshResponse = createPendingResponse();
-  mockRoute('POST /auth/refresh', refreshResponse);
-  const request = getMe({ throwOnError: false });
-  await waitFor(() => expect(listRequests('POST /auth/refresh')).toHaveLength(1));
+describe('when the session changes during the refresh', () => {
+  async function changeSessionDuringRefresh(newSession) {
+    const refreshResponse = createPendingResponse();
+    mockRoute('POST /auth/refresh', refreshResponse);
+    const request = getMe({ throwOnError: false });
+    await findRequest('POST /auth/refresh');
 
-  setSession(null);
-  refreshResponse.resolve(refreshedSession);
-  await request;
+    setSession(newSession);
+    refreshResponse.resolve(refreshedSession);
+    await request;
+  }
 
-  expect(getSession()).toBeNull();
+  it('does not restore the session that ended', async () => {
+    await changeSessionDuringRefresh(null);
+
+    expect(getSession()).toBeNull();
+  });
+
+  it('does not replay the request as the next member', async () => {
+    await changeSessionDuringRefresh({
+      accessToken: 'other-access',
+      refreshToken: 'other-refresh',
+      user: { ...currentUser, id: 'user-3' },
+    });
+
+    expect(listRequests('GET /me')).toHaveLength(1);
+  });
 });

@@ -54,6 +54,9 @@ async function replayAfterRefresh(
     pendingRefresh ??= rotateTokens(session.refreshToken);
   }
   await pendingRefresh;
+  if (getSession()?.user.id !== request.userId) {
+    throw error;
+  }
   return httpClient.request({ ...request, isReplay: true });
 }
 
