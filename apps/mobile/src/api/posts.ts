@@ -22,7 +22,7 @@ import {
   updateCachedPost,
 } from './postCache';
 import { profileKeys } from './profiles';
-import { invalidateQueries, persistedQueryOptions } from './queryClient';
+import { invalidateQueries, persistedQueryOptions, truncateLists } from './queryClient';
 import { refetchForMessage, useChannel } from './realtime/useChannel';
 import { storeKeys } from './storeCache';
 import { usePagedQuery } from './usePagedQuery';
@@ -87,6 +87,7 @@ export async function publishPost(body: PostInput, idempotencyKey: string): Prom
   updateCachedPages<Post>(postKeys.list({}), (posts, pageIndex) =>
     pageIndex === 0 ? [post, ...posts] : posts,
   );
+  truncateLists(postKeys.lists);
   invalidatePostLists();
   return post;
 }

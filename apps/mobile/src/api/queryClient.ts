@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { isNotFoundError, isTransientError } from './errors';
+import { isPagedData, keepFirstPages, maxRefetchPageCount } from './pages';
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -33,7 +34,18 @@ export function invalidateQueries(...queryKeys: QueryKey[]): void {
   }
 }
 
+/** Drops the pages after `maxRefetchPageCount` from the lists under `queryKey`. Scrolling loads them again. */
+export function truncateLists(queryKey: QueryKey): void {
+  queryClient.setQueriesData({ queryKey }, (data: unknown) =>
+    isPagedData(data) && data.pages.length > maxRefetchPageCount
+      ? keepFirstPages(data, maxRefetchPageCount)
+      : undefined,
+  );
+}
+
+/** For a change that can affect any cached item. Each page is either refetched or dropped. */
 export function invalidateAllQueries(): void {
+  truncateLists([]);
   invalidateQueries([]);
 }
 

@@ -1,8 +1,13 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { PagedQuery } from '../lib/queryState';
-import { flattenPages, type Identified, keepFirstPages, type Page } from './pages';
+import { flattenPages, type Identified, maxRefetchPageCount, type Page } from './pages';
 import { type persistedQueryOptions, queryClient } from './queryClient';
 
 interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryOptions> {
@@ -12,11 +17,9 @@ interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryO
   staleTime?: number;
 }
 
-const maxAutoRefetchPageCount = 3;
-
-/** A refetch requests every loaded page, so a long list waits for a pull to refresh. */
+/** A long list waits for a pull to refresh. */
 function isShortList(data: InfiniteData<unknown> | undefined): boolean {
-  return (data?.pages.length ?? 0) <= maxAutoRefetchPageCount;
+  return (data?.pages.length ?? 0) <= maxRefetchPageCount;
 }
 
 /** Loads a cursor-paginated list and flattens its pages. */
@@ -27,7 +30,7 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
 }: PagedQueryOptions<ResponsePage>): PagedQuery<ResponsePage['items'][number]> & {
   pages?: ResponsePage[];
 } {
-  const query = useInfiniteQuery({
+  const options = infiniteQueryOptions({
     ...queryOptions,
     queryKey,
     initialPageParam: '',
@@ -37,6 +40,7 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     refetchOnWindowFocus: ({ state }) => isShortList(state.data),
     refetchOnReconnect: ({ state }) => isShortList(state.data),
   });
+  const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
   const items = useMemo(() => pages && flattenPages(pages), [pages]);
 
@@ -48,15 +52,15 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     }
   }
 
-  /** Restores the other pages on failure, so that what was loaded stays readable. */
+  /** The loaded pages stay readable until the first page has arrived, and after a failure. */
   async function refresh(): Promise<boolean> {
-    const loadedData = queryClient.getQueryData<InfiniteData<ResponsePage>>(queryKey);
-    queryClient.setQueryData(queryKey, loadedData && keepFirstPages(loadedData, 1));
-    const { isSuccess } = await query.refetch();
-    if (!isSuccess) {
-      queryClient.setQueryData(queryKey, loadedData);
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    try {
+      await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 });
+      return true;
+    } catch {
+      return false;
     }
-    return isSuccess;
   }
 
   return {
