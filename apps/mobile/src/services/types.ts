@@ -23,6 +23,7 @@ export interface Geolocation {
 export type PickResult = { status: 'picked'; uris: string[] } | { status: 'canceled' | 'denied' };
 
 export interface ImagePicker {
+  /** May return more than `maxCount`, which the document picker of older Android versions ignores. */
   pickImages: (maxCount: number) => Promise<PickResult>;
 }
 

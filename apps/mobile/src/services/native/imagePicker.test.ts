@@ -4,10 +4,13 @@ import { imagePicker } from './imagePicker';
 
 jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn() }));
 
-it('returns at most maxCount images', async () => {
+it('returns images above maxCount too, so that the caller can explain the limit', async () => {
   CropPicker.openPicker.mockResolvedValue([{ path: '/a.heic' }, { path: '/b.jpg' }]);
 
-  expect(await imagePicker.pickImages(1)).toEqual({ status: 'picked', uris: ['/a.heic'] });
+  expect(await imagePicker.pickImages(1)).toEqual({
+    status: 'picked',
+    uris: ['/a.heic', '/b.jpg'],
+  });
 });
 
 it.each([

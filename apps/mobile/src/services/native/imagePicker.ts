@@ -11,8 +11,7 @@ export const imagePicker: ImagePicker = {
         multiple: true,
         maxFiles: maxCount,
       });
-      // The document picker that older Android versions fall back to ignores maxFiles.
-      return { status: 'picked', uris: images.slice(0, maxCount).map((image) => image.path) };
+      return { status: 'picked', uris: images.map((image) => image.path) };
     } catch (error) {
       switch (getErrorCode(error)) {
         case 'E_PICKER_CANCELLED':
