@@ -16,7 +16,6 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: 'jest-expo',
-  roots: ['src'],
   resolver: './tests/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [

@@ -1,11 +1,3 @@
-const path = require('node:path');
+const createMetroConfig = require('./createMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-const repositoryRoot = path.resolve(__dirname, '../../..');
-config.watchFolders = ['apps/mobile', 'packages', 'node_modules'].map((directory) =>
-  path.join(repositoryRoot, directory),
-);
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);
