@@ -36,10 +36,24 @@ func TestBlockedWords_AreRefusedInEveryPublishedField(t *testing.T) {
 	}
 }
 
+func withBlockedWords(list string) serverOption {
+	return func(s *testServer) { s.config.BlockedWords = list }
+}
+
+func TestBlockedWords_ConfiguredListIsEnforced(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t, withBlockedWords("bootleg")).createMember(t)
+
+	response := member.post(t, "/posts", object{"text": "A bootleg figure"})
+
+	assertFieldError(t, response, "text", "blocked_word")
+}
+
 func TestBlockedWords_ConfiguredListReplacesDefault(t *testing.T) {
 	t.Parallel()
-	member := newTestServer(t, func(s *testServer) { s.config.BlockedWords = "bootleg" }).createMember(t)
+	member := newTestServer(t, withBlockedWords("bootleg")).createMember(t)
 
-	assertFieldError(t, member.post(t, "/posts", object{"text": "A bootleg figure"}), "text", "blocked_word")
-	assert.Equal(t, http.StatusCreated, member.post(t, "/posts", object{"text": "online casino"}).status)
+	response := member.post(t, "/posts", object{"text": "online casino"})
+
+	assert.Equal(t, http.StatusCreated, response.status)
 }

@@ -37,14 +37,24 @@ func TestBlockUser_AffectsOnlyBlocker(t *testing.T) {
 	assert.Len(t, server.createMember(t).listPosts(t, "").Items, 1)
 }
 
-func TestBlockUser_RefusesLikeAndCommentOnBlockersPost(t *testing.T) {
+func TestBlockUser_RefusesLikeOfBlockersPost(t *testing.T) {
 	t.Parallel()
 	_, blocker, blocked := newBlockScenario(t)
+	post := blocker.createPost(t)
 
-	postPath := buildPostPath(blocker.createPost(t).ID)
+	response := blocked.post(t, buildPostPath(post.ID)+"/like", apigen.LikeInput{Liked: true})
 
-	assertProblem(t, blocked.post(t, postPath+"/like", object{"liked": true}), http.StatusForbidden, "forbidden")
-	assertProblem(t, blocked.post(t, postPath+"/comments", object{"text": "Hello"}), http.StatusForbidden, "forbidden")
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}
+
+func TestBlockUser_RefusesCommentOnBlockersPost(t *testing.T) {
+	t.Parallel()
+	_, blocker, blocked := newBlockScenario(t)
+	post := blocker.createPost(t)
+
+	response := blocked.sendComment(t, post.ID, apigen.CommentInput{Text: "Hello"})
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
 }
 
 func TestBlockUser_KeepsProfileAndAvatarReadable(t *testing.T) {
@@ -122,7 +132,7 @@ func TestBlockUser_RefusesEditOfCommentOnBlockersPost(t *testing.T) {
 	comment := blocked.createComment(t, blocker.createPost(t).ID, "Hello")
 	blocker.blockMember(t, blocked)
 
-	response := blocked.put(t, "/comments/"+comment.ID.String(), apigen.CommentInput{Text: "Edited"})
+	response := blocked.put(t, buildCommentPath(comment.ID), apigen.CommentInput{Text: "Edited"})
 
 	assertProblem(t, response, http.StatusForbidden, "forbidden")
 }

@@ -4,19 +4,33 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"degul.app/server/internal/apigen"
 )
 
-func TestUpdateComment_MarksCommentAsEdited(t *testing.T) {
+func (c *testClient) updateComment(t *testing.T, commentID uuid.UUID, input apigen.CommentInput) apigen.Comment {
+	t.Helper()
+	return decodeBody[apigen.Comment](t, c.put(t, buildCommentPath(commentID), input), http.StatusOK)
+}
+
+func TestUpdateComment_ReplacesText(t *testing.T) {
 	t.Parallel()
-	member := newTestServer(t).createMember(t)
-	comment := member.createComment(t, member.createPost(t).ID, "Hello")
+	_, post, author := newPostScenario(t)
+	comment := author.createComment(t, post.ID, "Hello")
 
-	response := member.put(t, buildCommentPath(comment.ID), apigen.CommentInput{Text: "Edited"})
+	author.updateComment(t, comment.ID, apigen.CommentInput{Text: "Edited"})
 
-	edited := decodeBody[apigen.Comment](t, response, http.StatusOK)
-	assert.Equal(t, "Edited", edited.Text)
+	assert.Equal(t, []string{"Edited"}, author.listCommentTexts(t, post.ID))
+}
+
+func TestUpdateComment_MarksChangedCommentAsEdited(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+	comment := author.createComment(t, post.ID, "Hello")
+
+	edited := author.updateComment(t, comment.ID, apigen.CommentInput{Text: "Edited"})
+
 	assert.NotNil(t, edited.EditedAt)
 }

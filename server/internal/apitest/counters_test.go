@@ -2,11 +2,13 @@ package apitest
 
 import (
 	"math/rand/v2"
+	"net/http"
 	"strings"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"degul.app/server/internal/apigen"
 )
@@ -67,13 +69,15 @@ func (f *contentFixture) applyStep(t *testing.T, step string, contentType apigen
 		f.moderator.applyAction(t, step, f.getTarget(contentType))
 		return
 	}
-	f.author.delete(t, map[apigen.TargetType]string{
+
+	response := f.author.delete(t, map[apigen.TargetType]string{
 		"post":      buildPostPath(f.post.ID),
 		"comment":   buildCommentPath(f.comment.ID),
 		"review":    buildReviewPath(f.review.StoreID),
 		"store":     buildStorePath(f.store.ID),
 		"goods_tag": buildGoodsTagPath(f.tag.ID),
 	}[contentType])
+	require.Contains(t, []int{http.StatusNoContent, http.StatusNotFound}, response.status)
 }
 
 func (f *contentFixture) pickRandomWrite(random *rand.Rand) writeRoute {

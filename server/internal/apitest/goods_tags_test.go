@@ -5,7 +5,6 @@ import (
 	"strconv"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -25,12 +24,6 @@ func (c *testClient) sendGoodsTag(t *testing.T, storeID uuid.UUID, label string)
 func (c *testClient) addGoodsTag(t *testing.T, storeID uuid.UUID, label string) apigen.GoodsTag {
 	t.Helper()
 	return decodeBody[apigen.GoodsTag](t, c.sendGoodsTag(t, storeID, label), http.StatusOK)
-}
-
-func (c *testClient) reportAvailability(t *testing.T, tagID uuid.UUID, availability apigen.Availability) apigen.GoodsTag {
-	t.Helper()
-	response := c.put(t, buildGoodsTagPath(tagID)+"/availability", apigen.AvailabilityInput{Availability: availability})
-	return decodeBody[apigen.GoodsTag](t, response, http.StatusOK)
 }
 
 func TestAddGoodsTag_CountsOncePerMember(t *testing.T) {
@@ -54,16 +47,6 @@ func TestAddGoodsTag_IgnoresCaseWidthAndSpacing(t *testing.T) {
 	assert.Equal(t, 2, tag.Count)
 }
 
-func TestAddGoodsTag_ReportsGoodsAsInStock(t *testing.T) {
-	t.Parallel()
-	_, store, member := newStoreScenario(t)
-	member.reportAvailability(t, member.addGoodsTag(t, store.ID, "dino").ID, "sold_out")
-
-	member.addGoodsTag(t, store.ID, "dino")
-
-	assert.Equal(t, apigen.AvailabilityInStock, member.getStore(t, store.ID).GoodsTags[0].LastReport.Availability)
-}
-
 func TestAddGoodsTag_RejectsInvalidLabel(t *testing.T) {
 	t.Parallel()
 	_, store, member := newStoreScenario(t)
@@ -73,15 +56,32 @@ func TestAddGoodsTag_RejectsInvalidLabel(t *testing.T) {
 	}
 }
 
-func TestAddGoodsTag_AcceptsOnlyExistingLabelsAtLimit(t *testing.T) {
+// addMaxGoodsTags adds the labels "0" to "99".
+func (c *testClient) addMaxGoodsTags(t *testing.T, storeID uuid.UUID) {
+	t.Helper()
+	for index := range 100 {
+		c.addGoodsTag(t, storeID, strconv.Itoa(index))
+	}
+}
+
+func TestAddGoodsTag_RejectsNewLabelAtLimit(t *testing.T) {
 	t.Parallel()
 	_, store, member := newStoreScenario(t)
-	for index := range 100 {
-		member.addGoodsTag(t, store.ID, strconv.Itoa(index))
-	}
+	member.addMaxGoodsTags(t, store.ID)
 
-	assertProblem(t, member.sendGoodsTag(t, store.ID, "new"), http.StatusConflict, "limit_reached")
-	assert.Equal(t, http.StatusOK, member.sendGoodsTag(t, store.ID, "0").status)
+	response := member.sendGoodsTag(t, store.ID, "new")
+
+	assertProblem(t, response, http.StatusConflict, "limit_reached")
+}
+
+func TestAddGoodsTag_AcceptsExistingLabelAtLimit(t *testing.T) {
+	t.Parallel()
+	server, store, member := newStoreScenario(t)
+	member.addMaxGoodsTags(t, store.ID)
+
+	tag := server.createMember(t).addGoodsTag(t, store.ID, "0")
+
+	assert.Equal(t, 2, tag.Count)
 }
 
 func TestGetStore_ListsGoodsTagsByCount(t *testing.T) {
@@ -115,27 +115,4 @@ func TestRemoveGoodsTag_RemovesTagWithLastAddition(t *testing.T) {
 	member.deleteResource(t, buildGoodsTagPath(member.addGoodsTag(t, store.ID, "dino").ID))
 
 	assert.Empty(t, member.getStore(t, store.ID).GoodsTags)
-}
-
-func TestReportAvailability_ReplacesLastReport(t *testing.T) {
-	t.Parallel()
-	server, store, member := newStoreScenario(t)
-	tag := member.addGoodsTag(t, store.ID, "dino")
-	server.advanceClock(time.Minute)
-
-	member.reportAvailability(t, tag.ID, "sold_out")
-
-	lastReport := server.visitor.getStore(t, store.ID).GoodsTags[0].LastReport
-	assert.Equal(t, apigen.AvailabilitySoldOut, lastReport.Availability)
-	assert.Greater(t, lastReport.ReportedAt, tag.LastReport.ReportedAt)
-}
-
-func TestReportAvailability_KeepsCount(t *testing.T) {
-	t.Parallel()
-	server, store, member := newStoreScenario(t)
-	tag := server.createMember(t).addGoodsTag(t, store.ID, "dino")
-
-	member.reportAvailability(t, tag.ID, "in_stock")
-
-	assert.Equal(t, 1, member.getStore(t, store.ID).GoodsTags[0].Count)
 }

@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestJobs_SurviveServerExitBetweenCommitAndEnqueue(t *testing.T) {
+func TestJobs_RunAfterServerExitBetweenCommitAndEnqueue(t *testing.T) {
 	t.Parallel()
 	var proxy redisProxy
 	server, post, author := newPostScenario(t, withRedisProxy(t, &proxy))

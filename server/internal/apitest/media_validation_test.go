@@ -8,7 +8,7 @@ import (
 	"testing"
 )
 
-func TestUploadImage_RejectsHugeDimensionsInHeaderOfSmallFile(t *testing.T) {
+func TestUploadImage_RejectsOversizedDimensionsBeforeDecoding(t *testing.T) {
 	t.Parallel()
 	const startOfFrameMarker, dimensionsOffset = "\xff\xc0", 5
 	member := newTestServer(t).createMember(t)
@@ -40,7 +40,7 @@ func TestUploadImage_RejectsTruncatedMultipartBody(t *testing.T) {
 	assertRefusalNames(t, response, "incomplete")
 }
 
-func TestUploadImage_RejectsOtherFormat(t *testing.T) {
+func TestUploadImage_RejectsUnsupportedFormat(t *testing.T) {
 	t.Parallel()
 	member := newTestServer(t).createMember(t)
 
@@ -49,7 +49,7 @@ func TestUploadImage_RejectsOtherFormat(t *testing.T) {
 	assertProblem(t, response, http.StatusUnsupportedMediaType, "image_unsupported")
 }
 
-func TestUploadImage_RejectsTruncatedFile(t *testing.T) {
+func TestUploadImage_RejectsTruncatedJPEG(t *testing.T) {
 	t.Parallel()
 	member := newTestServer(t).createMember(t)
 	file := encodeJPEG(t, 400, 400)

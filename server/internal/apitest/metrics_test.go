@@ -1,13 +1,11 @@
 package apitest
 
 import (
-	"io"
 	"net/http"
 	"strings"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 )
 
 // waitForMetric serves the metrics on their own listener, and returns when they include sampleLine.
@@ -15,16 +13,10 @@ func (s *testServer) waitForMetric(t *testing.T, sampleLine string) {
 	t.Helper()
 	listener := listenOnLoopback(t)
 	go func() { _ = s.ServeMetrics(t.Context(), listener) }()
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, "http://"+listener.Addr().String()+"/metrics", nil)
-	require.NoError(t, err)
+	scraper := &testClient{baseURL: "http://" + listener.Addr().String()}
 
 	waitUntil(t, "the metrics include "+sampleLine, func() bool {
-		response, err := http.DefaultClient.Do(request)
-		require.NoError(t, err)
-		defer response.Body.Close()
-		body, err := io.ReadAll(response.Body)
-		require.NoError(t, err)
-		return strings.Contains(string(body), "\n"+sampleLine+"\n")
+		return strings.Contains(scraper.readPage(t, "/metrics"), "\n"+sampleLine+"\n")
 	})
 }
 

@@ -44,7 +44,7 @@ func TestHide_RemovesContentFromCounts(t *testing.T) {
 	assert.Zero(t, fixture.author.getStore(t, fixture.review.StoreID).RatingSum)
 }
 
-func TestHide_SurvivesEdit(t *testing.T) {
+func TestHide_PersistsAfterEdit(t *testing.T) {
 	t.Parallel()
 	fixture := newHiddenContentFixture(t)
 
@@ -58,16 +58,23 @@ func TestHide_SurvivesEdit(t *testing.T) {
 	}
 }
 
-func TestHide_SurvivesDeletionAndRecreation(t *testing.T) {
+func TestHide_PersistsAfterReviewIsRecreated(t *testing.T) {
 	t.Parallel()
 	fixture := newHiddenContentFixture(t)
-	author, storeID := fixture.author, fixture.review.StoreID
-	author.deleteResource(t, buildReviewPath(storeID))
-	author.deleteResource(t, buildGoodsTagPath(fixture.tag.ID))
+	fixture.author.deleteResource(t, buildReviewPath(fixture.review.StoreID))
 
-	review, tag := author.saveReview(t, storeID, 1), author.addGoodsTag(t, storeID, fixture.tag.Label)
+	review := fixture.author.saveReview(t, fixture.review.StoreID, 1)
 
 	assert.Equal(t, apigen.ContentStatusHidden, review.Status)
+}
+
+func TestHide_PersistsAfterGoodsTagIsRecreated(t *testing.T) {
+	t.Parallel()
+	fixture := newHiddenContentFixture(t)
+	fixture.author.deleteResource(t, buildGoodsTagPath(fixture.tag.ID))
+
+	tag := fixture.author.addGoodsTag(t, fixture.tag.StoreID, fixture.tag.Label)
+
 	assert.Equal(t, apigen.ContentStatusHidden, tag.Status)
 }
 
@@ -106,11 +113,13 @@ func TestDismiss_RecordsWhoActedAndWhen(t *testing.T) {
 
 func TestModerationAction_IsLogged(t *testing.T) {
 	t.Parallel()
+	server, post, _ := newPostScenario(t)
+	moderator := server.createModerator(t)
 
-	fixture := newHiddenContentFixture(t)
+	moderator.hideTarget(t, target{"post", post.ID})
 
-	logCount := fixture.server.countRows(t, "moderation_log WHERE action = 'hide' AND moderator_id = $1", fixture.moderator.User.ID)
-	assert.Len(t, contentTypes, logCount)
+	const matchingEntries = "moderation_log WHERE (action, reason, moderator_id, target_id) = ('hide', 'spam', $1, $2)"
+	assert.Equal(t, 1, server.countRows(t, matchingEntries, moderator.User.ID, post.ID))
 }
 
 func TestHide_RequiresReason(t *testing.T) {

@@ -35,16 +35,26 @@ func TestInbox_ReportsWatchedGoodsAtEachStore(t *testing.T) {
 	assert.Len(t, server.listInbox(t, watcher), 2)
 }
 
-func TestInbox_ReportsWatchedGoodsOnlyWhenInStock(t *testing.T) {
+func TestInbox_IncludesInStockReportOfWatchedGoods(t *testing.T) {
 	t.Parallel()
-	server, store, member := newStoreScenario(t)
-	watcher := server.createMember(t)
+	server, store, watcher := newStoreScenario(t)
 	watcher.createWatch(t, "dino")
 	tag := watcher.addGoodsTag(t, store.ID, "dino")
 
-	member.reportAvailability(t, tag.ID, "sold_out")
-	require.Empty(t, server.listInbox(t, watcher))
-	member.reportAvailability(t, tag.ID, "in_stock")
+	server.createMember(t).reportAvailability(t, tag.ID, "in_stock")
 
-	assert.Equal(t, store.ID, server.listInbox(t, watcher)[0].Store.ID)
+	inbox := server.listInbox(t, watcher)
+	require.Len(t, inbox, 1)
+	assert.Equal(t, store.ID, inbox[0].Store.ID)
+}
+
+func TestInbox_OmitsSoldOutReportOfWatchedGoods(t *testing.T) {
+	t.Parallel()
+	server, store, watcher := newStoreScenario(t)
+	watcher.createWatch(t, "dino")
+	tag := watcher.addGoodsTag(t, store.ID, "dino")
+
+	server.createMember(t).reportAvailability(t, tag.ID, "sold_out")
+
+	assert.Empty(t, server.listInbox(t, watcher))
 }

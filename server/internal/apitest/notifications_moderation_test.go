@@ -8,7 +8,7 @@ import (
 	"degul.app/server/internal/apigen"
 )
 
-func TestInbox_TellsAuthorOnceOfHidingAndRestoring(t *testing.T) {
+func TestInbox_NotifiesAuthorOncePerStatusChange(t *testing.T) {
 	t.Parallel()
 	server, post, author := newPostScenario(t)
 	moderator := server.createModerator(t)
@@ -20,18 +20,25 @@ func TestInbox_TellsAuthorOnceOfHidingAndRestoring(t *testing.T) {
 	assert.Equal(t, []string{"content_restored", "content_hidden"}, server.listInboxTypes(t, author))
 }
 
-func TestInbox_GivesReasonButNotModerator(t *testing.T) {
+func TestInbox_IncludesHiddenReason(t *testing.T) {
 	t.Parallel()
 	server, post, author := newPostScenario(t)
 
 	server.createModerator(t).hideTarget(t, target{"post", post.ID})
 
-	notification := server.listInbox(t, author)[0]
-	assert.Equal(t, new(apigen.ReportReasonSpam), notification.Reason)
-	assert.Nil(t, notification.Actor)
+	assert.Equal(t, new(apigen.ReportReasonSpam), server.listInbox(t, author)[0].Reason)
 }
 
-func TestInbox_TellsReporterOfResult(t *testing.T) {
+func TestInbox_OmitsModeratorIdentity(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+
+	server.createModerator(t).hideTarget(t, target{"post", post.ID})
+
+	assert.Nil(t, server.listInbox(t, author)[0].Actor)
+}
+
+func TestInbox_NotifiesReporterOfResolution(t *testing.T) {
 	t.Parallel()
 	server, post, _ := newPostScenario(t)
 	reporter, moderator := server.createMember(t), server.createModerator(t)

@@ -125,20 +125,30 @@ func TestWriteRoutes_RefuseModeratorWhoIsNotAuthor(t *testing.T) {
 	}
 }
 
-func TestWriteRoutes_RefuseSuspendedMemberOnlyWhenPublishing(t *testing.T) {
+func TestWriteRoutes_RefuseSuspendedMemberWhenPublishing(t *testing.T) {
 	t.Parallel()
 	fixture := newContentFixture(t)
 	fixture.moderator.suspendMember(t, fixture.author)
+	routes := slices.DeleteFunc(fixture.listWriteRoutes(), func(route writeRoute) bool { return !route.isPublishing })
 
-	for _, route := range slices.DeleteFunc(fixture.listWriteRoutes(), isModerationRoute) {
+	for _, route := range routes {
 		t.Run(route.operation, func(t *testing.T) {
-			response := fixture.author.sendWrite(t, route)
+			assertProblem(t, fixture.author.sendWrite(t, route), http.StatusForbidden, "suspended")
+		})
+	}
+}
 
-			if route.isPublishing {
-				assertProblem(t, response, http.StatusForbidden, "suspended")
-			} else {
-				assert.Contains(t, []int{http.StatusOK, http.StatusNoContent}, response.status)
-			}
+func TestWriteRoutes_AllowSuspendedMemberWhenNotPublishing(t *testing.T) {
+	t.Parallel()
+	fixture := newContentFixture(t)
+	fixture.moderator.suspendMember(t, fixture.author)
+	routes := slices.DeleteFunc(fixture.listWriteRoutes(), func(route writeRoute) bool {
+		return route.isPublishing || isModerationRoute(route)
+	})
+
+	for _, route := range routes {
+		t.Run(route.operation, func(t *testing.T) {
+			assert.Contains(t, []int{http.StatusOK, http.StatusNoContent}, fixture.author.sendWrite(t, route).status)
 		})
 	}
 }

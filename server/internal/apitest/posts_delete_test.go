@@ -10,15 +10,23 @@ import (
 	"degul.app/server/internal/apigen"
 )
 
-func TestDeletePost_RemovesPostFromFeedAndDetail(t *testing.T) {
+func TestDeletePost_RemovesPostFromFeed(t *testing.T) {
 	t.Parallel()
-	author := newTestServer(t).createMember(t)
-	post := author.createPost(t)
+	_, post, author := newPostScenario(t)
 
 	author.deleteResource(t, buildPostPath(post.ID))
 
 	assert.Empty(t, author.listPosts(t, "").Items)
-	assertProblem(t, author.get(t, buildPostPath(post.ID)), http.StatusNotFound, "not_found")
+}
+
+func TestGetPost_RejectsDeletedPost(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+	author.deleteResource(t, buildPostPath(post.ID))
+
+	response := author.get(t, buildPostPath(post.ID))
+
+	assertProblem(t, response, http.StatusNotFound, "not_found")
 }
 
 func TestDeletePost_ErasesText(t *testing.T) {

@@ -15,14 +15,22 @@ func (c *testClient) updatePost(t *testing.T, postID uuid.UUID, input apigen.Pos
 	return decodeBody[apigen.Post](t, c.put(t, buildPostPath(postID), input), http.StatusOK)
 }
 
+func TestUpdatePost_ReplacesText(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+
+	edited := author.updatePost(t, post.ID, apigen.PostInput{Text: "Edited"})
+
+	assert.Equal(t, "Edited", edited.Text)
+}
+
 func TestUpdatePost_MarksChangedPostAsEdited(t *testing.T) {
 	t.Parallel()
-	author := newTestServer(t).createMember(t)
+	_, post, author := newPostScenario(t)
 
-	post := author.updatePost(t, author.createPost(t).ID, apigen.PostInput{Text: "Edited"})
+	edited := author.updatePost(t, post.ID, apigen.PostInput{Text: "Edited"})
 
-	assert.Equal(t, "Edited", post.Text)
-	assert.NotNil(t, post.EditedAt)
+	assert.NotNil(t, edited.EditedAt)
 }
 
 func TestUpdatePost_LeavesUnchangedPostUnmarked(t *testing.T) {

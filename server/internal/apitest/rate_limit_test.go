@@ -13,7 +13,7 @@ func withRateLimits(limits config.RateLimits) serverOption {
 	return func(s *testServer) { s.config.RateLimits = limits }
 }
 
-// repeatUntilLimited does not count requests, because a slow Redis response lifts the limits briefly.
+// repeatUntilLimited does not count requests, because a slow Redis response disables the limits briefly.
 func repeatUntilLimited(t *testing.T, sendRequest func() testResponse) testResponse {
 	t.Helper()
 	var response testResponse
@@ -29,7 +29,7 @@ func (c *testClient) readUntilLimited(t *testing.T) testResponse {
 	return repeatUntilLimited(t, func() testResponse { return c.get(t, "/posts") })
 }
 
-func TestRateLimit_SaysWhenToRetry(t *testing.T) {
+func TestRateLimit_SetsRetryAfterHeader(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t, withRateLimits(config.RateLimits{Address: 1}))
 
@@ -48,7 +48,7 @@ func TestRateLimit_ExemptsHealthRoutes(t *testing.T) {
 	assert.Equal(t, http.StatusOK, server.visitor.get(t, "/health").status)
 }
 
-func TestRateLimit_OfMemberSparesOthersAtSameAddress(t *testing.T) {
+func TestMemberRateLimit_ExemptsOtherMembersAtSameAddress(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t, withRateLimits(config.RateLimits{Member: 2}))
 
@@ -57,7 +57,7 @@ func TestRateLimit_OfMemberSparesOthersAtSameAddress(t *testing.T) {
 	assert.Equal(t, http.StatusOK, server.createMember(t).get(t, "/posts").status)
 }
 
-func TestRateLimit_OfWritesSparesReads(t *testing.T) {
+func TestWriteRateLimit_ExemptsReads(t *testing.T) {
 	t.Parallel()
 	member := newTestServer(t, withRateLimits(config.RateLimits{MemberWrites: 2})).createMember(t)
 
@@ -66,7 +66,7 @@ func TestRateLimit_OfWritesSparesReads(t *testing.T) {
 	assert.Equal(t, http.StatusOK, member.get(t, "/posts").status)
 }
 
-func TestRateLimit_OfUploadsSparesOtherWrites(t *testing.T) {
+func TestUploadRateLimit_ExemptsOtherWrites(t *testing.T) {
 	t.Parallel()
 	member := newTestServer(t, withRateLimits(config.RateLimits{MemberUploads: 1})).createMember(t)
 
@@ -75,7 +75,7 @@ func TestRateLimit_OfUploadsSparesOtherWrites(t *testing.T) {
 	assert.Equal(t, http.StatusCreated, member.post(t, "/posts", object{"text": "Hello"}).status)
 }
 
-func TestRateLimit_OfSignInSparesOtherRoutes(t *testing.T) {
+func TestAuthRateLimit_ExemptsOtherRoutes(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t, withRateLimits(config.RateLimits{AddressAuth: 1}))
 

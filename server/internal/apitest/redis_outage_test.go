@@ -9,7 +9,7 @@ import (
 	"degul.app/server/internal/config"
 )
 
-func TestRedisOutage_LiftsRateLimits(t *testing.T) {
+func TestRedisOutage_DisablesRateLimits(t *testing.T) {
 	t.Parallel()
 	limits := config.RateLimits{Address: 1, Member: 1, MemberWrites: 1}
 	member := newTestServer(t, withRedisProxy(t, &redisProxy{}), withRateLimits(limits)).createMember(t)
@@ -19,7 +19,7 @@ func TestRedisOutage_LiftsRateLimits(t *testing.T) {
 	assert.Len(t, member.listPosts(t, "").Items, 2)
 }
 
-func TestRedisOutage_KeepsEventsWithinInstance(t *testing.T) {
+func TestRedisOutage_DeliversEventsWithinInstance(t *testing.T) {
 	t.Parallel()
 	server, post, author := newPostScenario(t, withRedisProxy(t, &redisProxy{}))
 	socket := server.visitor.joinChannel(t, buildChannel("post", post.ID))
@@ -41,10 +41,10 @@ func TestRedisOutage_DelaysJobsUntilRecovery(t *testing.T) {
 	assert.Equal(t, []string{"comment"}, server.listInboxTypes(t, author))
 }
 
-func TestRedisOutage_EndsWithNewEventSubscription(t *testing.T) {
+func TestRedisOutage_ResubscribesToEventsAfterRecovery(t *testing.T) {
 	t.Parallel()
 	var proxy redisProxy
-	server, _, _ := newPostScenario(t, withRedisProxy(t, &proxy))
+	server := newTestServer(t, withRedisProxy(t, &proxy))
 
 	proxy.isEnabled.Store(true)
 

@@ -8,7 +8,7 @@ import (
 	"testing"
 )
 
-// redisProxy stands between a server and its Redis, and drops every connection until it is enabled.
+// redisProxy forwards a server's connections to its Redis, and closes each one until it is enabled.
 // It keeps its port throughout, which a stopped Redis could lose to another test.
 type redisProxy struct {
 	isEnabled atomic.Bool

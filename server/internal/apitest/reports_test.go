@@ -59,12 +59,22 @@ func TestCreateReport_StartsNewGroupAfterDismissal(t *testing.T) {
 	assert.Equal(t, report.ID, fixture.moderator.listReportGroups(t, "open")[0].ID)
 }
 
-func TestCreateReport_AcceptsClosedDownOnlyForStore(t *testing.T) {
+func TestCreateReport_AcceptsClosedDownForStore(t *testing.T) {
 	t.Parallel()
-	fixture := newContentFixture(t)
+	_, store, member := newStoreScenario(t)
 
-	requireStatus(t, fixture.member.sendReport(t, fixture.getTarget("store"), "closed_down"), http.StatusCreated)
-	assertFieldError(t, fixture.member.sendReport(t, fixture.getTarget("post"), "closed_down"), "reason", "invalid")
+	response := member.sendReport(t, target{"store", store.ID}, "closed_down")
+
+	assert.Equal(t, http.StatusCreated, response.status)
+}
+
+func TestCreateReport_RejectsClosedDownForOtherTargetType(t *testing.T) {
+	t.Parallel()
+	server, post, _ := newPostScenario(t)
+
+	response := server.createMember(t).sendReport(t, target{"post", post.ID}, "closed_down")
+
+	assertFieldError(t, response, "reason", "invalid")
 }
 
 func TestCreateReport_RejectsOwnContent(t *testing.T) {

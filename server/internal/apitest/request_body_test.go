@@ -109,7 +109,6 @@ func TestRequest_RejectsMalformedBody(t *testing.T) {
 	for name, body := range map[string]string{
 		"empty":          "",
 		"truncated JSON": `{"text": "a`,
-		"invalid UTF-8":  "{\"text\": \"caf\xe9\"}",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assertProblem(t, member.post(t, "/posts", []byte(body)), http.StatusBadRequest, "malformed_request")

@@ -43,10 +43,19 @@ func TestSaveReview_ReplacesEarlierReviewOfMember(t *testing.T) {
 	_, store, member := newStoreScenario(t)
 	member.saveReview(t, store.ID, 5)
 
+	member.saveReview(t, store.ID, 3)
+
+	assert.Equal(t, []int{0, 0, 1, 0, 0}, member.getStore(t, store.ID).RatingCounts)
+}
+
+func TestSaveReview_MarksChangedReviewAsEdited(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+	member.saveReview(t, store.ID, 5)
+
 	review := member.saveReview(t, store.ID, 3)
 
 	assert.NotNil(t, review.EditedAt)
-	assert.Equal(t, []int{0, 0, 1, 0, 0}, member.getStore(t, store.ID).RatingCounts)
 }
 
 func TestSaveReview_RetryChangesNothing(t *testing.T) {

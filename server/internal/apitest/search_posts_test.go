@@ -86,7 +86,7 @@ func TestSearchPosts_PutsHighestSortValueFirst(t *testing.T) {
 	}
 }
 
-func TestSearchPosts_FollowsEdit(t *testing.T) {
+func TestSearchPosts_ReindexesEditedPost(t *testing.T) {
 	t.Parallel()
 	member := newTestServer(t).createMember(t)
 	post := member.createPostsWithTexts(t, "whale")[0]

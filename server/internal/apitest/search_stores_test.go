@@ -64,7 +64,7 @@ func TestSearchStores_NamesGoodsTagThatMatchesMostTerms(t *testing.T) {
 	assert.Equal(t, "tiny bear", page.Items[0].MatchedGoods.Label)
 }
 
-func TestSearchStores_FollowsRename(t *testing.T) {
+func TestSearchStores_ReindexesRenamedStore(t *testing.T) {
 	t.Parallel()
 	owner := newTestServer(t).createMember(t)
 	store := owner.createStoreWith(t, object{"name": "Whale"})

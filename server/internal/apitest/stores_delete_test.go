@@ -5,11 +5,12 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"degul.app/server/internal/apigen"
 )
 
-func TestDeleteStore_RemovesStoreFromMapAndDetail(t *testing.T) {
+func TestDeleteStore_RemovesStoreFromMap(t *testing.T) {
 	t.Parallel()
 	owner := newTestServer(t).createMember(t)
 	store := owner.createStore(t)
@@ -17,7 +18,17 @@ func TestDeleteStore_RemovesStoreFromMapAndDetail(t *testing.T) {
 	owner.deleteResource(t, buildStorePath(store.ID))
 
 	assert.Empty(t, owner.listStoresInArea(t, hongdaeViewport).Items)
-	assertProblem(t, owner.get(t, buildStorePath(store.ID)), http.StatusNotFound, "not_found")
+}
+
+func TestGetStore_RejectsDeletedStore(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	response := owner.get(t, buildStorePath(store.ID))
+
+	assertProblem(t, response, http.StatusNotFound, "not_found")
 }
 
 func TestDeleteStore_LeavesPostsWithStoreIDButNoStore(t *testing.T) {
@@ -38,6 +49,7 @@ func TestDeleteStore_RemovesImageFiles(t *testing.T) {
 	server := newTestServer(t)
 	owner := server.createMember(t)
 	store := owner.createStoreWith(t, object{"images": []string{owner.uploadImage(t).URL}})
+	require.NotEmpty(t, server.listImageFiles(t))
 
 	owner.deleteResource(t, buildStorePath(store.ID))
 

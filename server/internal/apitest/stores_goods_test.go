@@ -30,12 +30,11 @@ func TestListStoresInArea_FindsGoodsOfMovedStore(t *testing.T) {
 	owner := newTestServer(t).createMember(t)
 	store := owner.createStoreWith(t, object{"lat": 35.18, "lng": 129.06})
 	owner.addGoodsTag(t, store.ID, "dino")
-	moved := object{"name": "Moved", "categories": []string{"other"}, "lat": 37.55, "lng": 126.92, "address": "Hongdae"}
-	requireStatus(t, owner.put(t, buildStorePath(store.ID), moved), http.StatusOK)
+	owner.updateStore(t, store.ID, object{"lat": 37.55, "lng": 126.92})
 
 	area := owner.listStoresInArea(t, hongdaeViewport+"&goods=dino")
 
-	assert.Equal(t, []string{"Moved"}, listStoreNames(area.Items))
+	assert.Equal(t, []string{store.Name}, listStoreNames(area.Items))
 }
 
 func TestListStoresInArea_ShowsLastReportOfClosestLabel(t *testing.T) {

@@ -29,9 +29,10 @@ func buildOpenState(isOpen bool, changeDay, changeHour int) *apigen.OpenState {
 	}}
 }
 
-func TestOpenState_OnMondayAtOneInTheMorning(t *testing.T) {
+func TestOpenState_IsDerivedFromOpeningHours(t *testing.T) {
 	t.Parallel()
-	owner := newTestServer(t, withFixedClock(buildSeoulTime(1, 1))).createMember(t)
+	mondayAtOneAM := buildSeoulTime(1, 1)
+	owner := newTestServer(t, withFixedClock(mondayAtOneAM)).createMember(t)
 
 	for name, testCase := range map[string]struct {
 		hours    []apigen.DailyHours

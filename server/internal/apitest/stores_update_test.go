@@ -26,13 +26,21 @@ func TestUpdateStore_ReplacesAllFields(t *testing.T) {
 	assert.Nil(t, store.Phone)
 }
 
-func TestUpdateStore_DerivesGeohashAndTimeZoneFromNewPosition(t *testing.T) {
+func TestUpdateStore_DerivesGeohashFromNewPosition(t *testing.T) {
 	t.Parallel()
 	owner := newTestServer(t).createMember(t)
 
 	store := owner.updateStore(t, owner.createStore(t).ID, object{"lat": 35.6984, "lng": 139.7731})
 
 	assert.Equal(t, "xn77h", store.Geohash[:5])
+}
+
+func TestUpdateStore_DerivesTimeZoneFromNewPosition(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+
+	store := owner.updateStore(t, owner.createStore(t).ID, object{"lat": 35.6984, "lng": 139.7731})
+
 	assert.Equal(t, "Asia/Tokyo", store.TimeZone)
 }
 

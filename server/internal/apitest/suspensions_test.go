@@ -60,13 +60,14 @@ func TestUnsuspend_AllowsPublishingAgain(t *testing.T) {
 	assert.Equal(t, http.StatusCreated, member.post(t, "/posts", object{"text": "Hello"}).status)
 }
 
-func TestSuspend_SurvivesAccountDeletion(t *testing.T) {
+func TestSuspend_PersistsAfterAccountDeletion(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
 	member := server.signIn(t, "token")
 	member.setNickname(t, "first")
 	server.createModerator(t).suspendMember(t, member)
-	member.deleteAccount(t, object{})
+
+	member.deleteAccount(t, nil)
 
 	assert.True(t, server.signIn(t, "token").User.IsSuspended)
 }
