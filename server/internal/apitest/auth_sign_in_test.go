@@ -84,3 +84,39 @@ func TestNaverCallback_ForwardsOnlyCodeStateAndError(t *testing.T) {
 	assert.Equal(t, http.StatusFound, response.status)
 	assert.Equal(t, "degul://auth/naver?code=a%26b&error=e&state=s", response.header.Get("Location"))
 }
+
+func TestSignIn_CreatesUserWithoutNickname(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	user := server.signIn(t, "subject").User
+
+	assert.Nil(t, user.Nickname)
+}
+
+func TestSignIn_RejectsUnknownProvider(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	response := server.visitor.post(t, "/auth/regionalC", apigen.Credential{Token: "subject"})
+
+	assertFieldError(t, response, "provider", "invalid")
+}
+
+func TestSignIn_CreatesNoUserForRefusedCredential(t *testing.T) {
+	t.Parallel()
+	server, credential := newNonceScenario(t)
+	credential.Nonce = nil
+
+	requireStatus(t, server.visitor.post(t, "/auth/regionalA", credential), http.StatusUnauthorized)
+
+	assert.Zero(t, server.countRows(t, "users"))
+}
+
+func TestNonce_IsStoredHashed(t *testing.T) {
+	t.Parallel()
+
+	server, credential := newNonceScenario(t)
+
+	assert.Equal(t, 1, server.countRows(t, "nonces WHERE nonce_hash = sha256($1)", []byte(*credential.Nonce)))
+}

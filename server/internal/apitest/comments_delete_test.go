@@ -53,3 +53,13 @@ func TestDeleteComment_RemovesPlaceholderWithLastReply(t *testing.T) {
 
 	assert.Empty(t, member.listComments(t, reply.PostID))
 }
+
+func TestDeleteComment_ErasesText(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	comment := author.createComment(t, post.ID, "Hello")
+
+	author.deleteResource(t, buildCommentPath(comment.ID))
+
+	assert.Zero(t, server.countRows(t, "comments WHERE text <> ''"))
+}

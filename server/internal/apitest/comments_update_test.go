@@ -34,3 +34,23 @@ func TestUpdateComment_MarksChangedCommentAsEdited(t *testing.T) {
 
 	assert.NotNil(t, edited.EditedAt)
 }
+
+func TestUpdateComment_LeavesUnchangedCommentUnmarked(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+	expected := author.createComment(t, post.ID, "Hello")
+
+	actual := author.updateComment(t, expected.ID, apigen.CommentInput{Text: expected.Text})
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestUpdateComment_IgnoresParentID(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+	first, second := author.createComment(t, post.ID, "First"), author.createComment(t, post.ID, "Second")
+
+	edited := author.updateComment(t, second.ID, apigen.CommentInput{Text: "Edited", ParentID: &first.ID})
+
+	assert.Nil(t, edited.ParentID)
+}

@@ -127,3 +127,12 @@ func TestDeleteMe_RetriesAfterDeadlock(t *testing.T) {
 
 	assert.Equal(t, http.StatusNoContent, response.status)
 }
+
+func TestDeleteMe_ErasesProviderIdentity(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	server.createMember(t).deleteAccount(t, nil)
+
+	assert.Equal(t, 1, server.countRows(t, "users WHERE provider_sub IS NULL AND provider_sub_hash IS NULL"))
+}

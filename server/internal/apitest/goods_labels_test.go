@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -67,4 +68,12 @@ func TestSuggestGoods_FindsLabelOutsideMostCommon(t *testing.T) {
 	actual := server.visitor.listGoods(t, "/goods?q=키링")
 
 	assert.Equal(t, []string{"고양이 키링"}, listLabels(actual))
+}
+
+func TestSuggestGoods_ReturnsAtMostEight(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	member.createStoresWithGoods(t, strings.Split("abcdefghi", "")...)
+
+	assert.Len(t, member.listGoods(t, "/goods"), 8)
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"degul.app/server/internal/apigen"
 )
@@ -115,4 +116,16 @@ func TestRemoveGoodsTag_RemovesTagWithLastAddition(t *testing.T) {
 	member.deleteResource(t, buildGoodsTagPath(member.addGoodsTag(t, store.ID, "dino").ID))
 
 	assert.Empty(t, member.getStore(t, store.ID).GoodsTags)
+}
+
+func TestAddGoodsTag_RestoresRemovedTagWithNewSpelling(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+	member.deleteResource(t, buildGoodsTagPath(member.addGoodsTag(t, store.ID, "tinybear").ID))
+
+	member.addGoodsTag(t, store.ID, "tiny bear")
+
+	tags := member.getStore(t, store.ID).GoodsTags
+	require.Len(t, tags, 1)
+	assert.Equal(t, "tiny bear", tags[0].Label)
 }

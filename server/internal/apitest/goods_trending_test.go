@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -41,4 +42,12 @@ func TestListTrendingGoods_OmitsLabelOfDeletedStore(t *testing.T) {
 	owner.deleteResource(t, buildStorePath(tag.StoreID))
 
 	assert.Empty(t, owner.listGoods(t, "/goods/trending"))
+}
+
+func TestListTrendingGoods_ReturnsAtMostEight(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	member.createStoresWithGoods(t, strings.Split("abcdefghi", "")...)
+
+	assert.Len(t, member.listGoods(t, "/goods/trending"), 8)
 }

@@ -35,3 +35,12 @@ func TestReadiness_FailsWithoutDatabase(t *testing.T) {
 
 	assertProblem(t, response, http.StatusServiceUnavailable, "unavailable")
 }
+
+func TestCheckReachability_ReturnsNoContent(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	response := server.visitor.send(t, http.MethodHead, "/health", nil)
+
+	assert.Equal(t, http.StatusNoContent, response.status)
+}

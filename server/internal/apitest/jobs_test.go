@@ -4,7 +4,9 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestJobs_RunAfterServerExitBetweenCommitAndEnqueue(t *testing.T) {
@@ -32,4 +34,24 @@ func TestJobs_AreEnqueuedAgainWhenRedisHasLostThem(t *testing.T) {
 	server.advanceClock(2 * time.Minute)
 
 	assert.Equal(t, []string{"comment"}, server.listInboxTypes(t, author))
+}
+
+func TestRunJob_IgnoresJobThatIsNotInOutbox(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	err := server.Worker.RunJob(t.Context(), uuid.New())
+
+	assert.NoError(t, err)
+}
+
+func TestRunJob_KeepsJobOfUnknownTypeInOutbox(t *testing.T) {
+	t.Parallel()
+	server, jobID := newTestServer(t), uuid.New()
+	server.execSQL(t, `INSERT INTO outbox (id, type, enqueued_at) VALUES ($1, 'future_type', 'infinity')`, jobID)
+
+	err := server.Worker.RunJob(t.Context(), jobID)
+
+	require.ErrorContains(t, err, "future_type")
+	assert.Equal(t, 1, server.countRows(t, "outbox"))
 }

@@ -66,6 +66,16 @@ func (c *testClient) uploadImage(t *testing.T) apigen.UploadedImage {
 	return c.uploadFile(t, encodeJPEG(t, 16, 16))
 }
 
+// uploadImages returns the URLs of imageCount new uploads.
+func (c *testClient) uploadImages(t *testing.T, imageCount int) []string {
+	t.Helper()
+	imageURLs := make([]string, imageCount)
+	for index := range imageURLs {
+		imageURLs[index] = c.uploadImage(t).URL
+	}
+	return imageURLs
+}
+
 func (c *testClient) downloadImage(t *testing.T, imageURL string) image.Image {
 	t.Helper()
 	response := c.get(t, imageURL)

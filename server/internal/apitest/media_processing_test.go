@@ -45,3 +45,12 @@ func TestUploadImage_RendersTransparencyAsWhite(t *testing.T) {
 	actual := color.GrayModel.Convert(member.downloadImage(t, upload.URL).At(0, 0))
 	assert.Equal(t, color.Gray{Y: 255}, actual)
 }
+
+func TestUploadImage_DoesNotUpscale(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	upload := member.uploadFile(t, encodeJPEG(t, 40, 20))
+
+	assert.Equal(t, image.Pt(40, 20), member.downloadImage(t, upload.URL).Bounds().Size())
+}

@@ -95,3 +95,21 @@ func TestUploadImage_RequiresFileField(t *testing.T) {
 
 	assertFieldError(t, response, "file", "required")
 }
+
+func TestUploadImage_RejectsTruncatedImageHeader(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.sendFile(t, "file", encodeJPEG(t, 8, 8)[:10])
+
+	assertProblem(t, response, http.StatusUnprocessableEntity, "image_corrupt")
+}
+
+func TestUploadImage_RequiresMultipartBody(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.withHeader("Content-Type", "image/jpeg").post(t, "/media", encodeJPEG(t, 8, 8))
+
+	assertProblem(t, response, http.StatusBadRequest, "malformed_request")
+}

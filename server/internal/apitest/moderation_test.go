@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"degul.app/server/internal/apigen"
@@ -122,20 +121,33 @@ func TestModerationAction_IsLogged(t *testing.T) {
 	assert.Equal(t, 1, server.countRows(t, matchingEntries, moderator.User.ID, post.ID))
 }
 
-func TestHide_RequiresReason(t *testing.T) {
+func TestDismiss_KeepsContentVisible(t *testing.T) {
 	t.Parallel()
-	moderator := newTestServer(t).createModerator(t)
+	server, post, _ := newPostScenario(t)
+	server.createMember(t).createReport(t, target{"post", post.ID}, "spam")
 
-	response := moderator.post(t, "/moderation/actions", object{"action": "hide", "targetType": "post", "targetId": uuid.New()})
+	server.createModerator(t).applyAction(t, "dismiss", target{"post", post.ID})
 
-	assertFieldError(t, response, "reason", "required")
+	assert.Equal(t, post, server.visitor.getPost(t, post.ID))
 }
 
-func TestHide_RejectsUserTarget(t *testing.T) {
+func TestUnhide_KeepsReportsOpen(t *testing.T) {
 	t.Parallel()
-	moderator := newTestServer(t).createModerator(t)
+	server, post, _ := newPostScenario(t)
+	moderator := server.createModerator(t)
+	server.createMember(t).createReport(t, target{"post", post.ID}, "spam")
 
-	response := moderator.post(t, "/moderation/actions", object{"action": "hide", "targetType": "user", "targetId": uuid.New()})
+	moderator.applyAction(t, "unhide", target{"post", post.ID})
 
-	assertFieldError(t, response, "action", "invalid")
+	assert.Len(t, moderator.listReportGroups(t, "open"), 1)
+}
+
+func TestUnhide_DoesNotRestoreDeletedPost(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	author.deleteResource(t, buildPostPath(post.ID))
+
+	server.createModerator(t).applyAction(t, "unhide", target{"post", post.ID})
+
+	assertProblem(t, author.get(t, buildPostPath(post.ID)), http.StatusNotFound, "not_found")
 }

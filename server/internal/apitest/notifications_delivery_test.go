@@ -96,3 +96,25 @@ func TestInbox_IgnoresReviewEdit(t *testing.T) {
 
 	assert.Equal(t, expected, fixture.server.listInboxTypes(t, fixture.member))
 }
+
+func TestInbox_ShowsCurrentTextOfEditedComment(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	commenter := server.createMember(t)
+	comment := commenter.createComment(t, post.ID, "Hello")
+	server.waitForJobs(t)
+
+	commenter.updateComment(t, comment.ID, apigen.CommentInput{Text: "Edited"})
+
+	assert.Equal(t, new("Edited"), server.listInbox(t, author)[0].Excerpt)
+}
+
+func TestInbox_OmitsFeedPostThatTagsSavedStore(t *testing.T) {
+	t.Parallel()
+	server, store, member := newStoreScenario(t)
+	member.saveStore(t, store.ID)
+
+	server.createMember(t).createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
+
+	assert.Empty(t, server.listInbox(t, member))
+}

@@ -121,3 +121,14 @@ func TestUnreadCount_StopsAtHundred(t *testing.T) {
 
 	assert.Equal(t, 100, server.countUnread(t, member))
 }
+
+func TestMarkNotificationsRead_KeepsNotificationsOfOtherMemberUnread(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	commenter := server.createMember(t)
+	commenter.createComment(t, post.ID, "Hello")
+
+	commenter.markRead(t, server.listInbox(t, author)[0])
+
+	assert.Equal(t, 1, server.countUnread(t, author))
+}

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -27,4 +28,13 @@ func TestAndroidAssetLinks_ListCertificates(t *testing.T) {
 		"relation": ["delegate_permission/common.handle_all_urls"],
 		"target": {"namespace": "android_app", "package_name": "app.degul", "sha256_cert_fingerprints": ["AB:CD"]}
 	}]`, actual)
+}
+
+func TestAppLinkFiles_AreNotFoundWithoutConfiguration(t *testing.T) {
+	t.Parallel()
+	visitor := newTestServer(t).visitor
+
+	for _, path := range []string{"/.well-known/apple-app-site-association", "/.well-known/assetlinks.json"} {
+		assert.Equal(t, http.StatusNotFound, visitor.getPage(t, path).status, path)
+	}
 }

@@ -52,3 +52,22 @@ func TestPages_ExplainUnknownResource(t *testing.T) {
 		assert.Contains(t, string(response.body), "This page is not available", path)
 	}
 }
+
+func TestPages_SetContentSecurityPolicy(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	response := server.visitor.getPage(t, "/legal/terms")
+
+	assert.Contains(t, response.header.Get("Content-Security-Policy"), "default-src 'none'")
+}
+
+func TestPages_ServeStylesheet(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	response := server.visitor.getPage(t, "/static/style.css")
+
+	requireStatus(t, response, http.StatusOK)
+	assert.Contains(t, response.header.Get("Content-Type"), "text/css")
+}

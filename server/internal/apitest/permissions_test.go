@@ -103,6 +103,21 @@ func TestWriteRoutes_RefuseVisitor(t *testing.T) {
 	}
 }
 
+func TestWriteRoutes_RefuseUserWithoutNicknameWhenPublishing(t *testing.T) {
+	t.Parallel()
+	fixture := newContentFixture(t)
+	user := fixture.server.signIn(t, "new user")
+	routes := slices.DeleteFunc(fixture.listWriteRoutes(), func(route writeRoute) bool {
+		return !route.isPublishing || route.operation == "PUT /me"
+	})
+
+	for _, route := range routes {
+		t.Run(route.operation, func(t *testing.T) {
+			assertProblem(t, user.sendWrite(t, route), http.StatusForbidden, "nickname_required")
+		})
+	}
+}
+
 func TestWriteRoutes_RefuseMemberWhoIsNotAuthor(t *testing.T) {
 	t.Parallel()
 	fixture := newContentFixture(t)

@@ -10,7 +10,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"degul.app/server/dev/fakeplaces"
 	"degul.app/server/internal/apigen"
+	"degul.app/server/internal/gazetteer"
 )
 
 func (c *testClient) getFirstPlace(t *testing.T, query string) orb.Point {
@@ -47,4 +49,27 @@ func TestReverseGeocode_FollowsAcceptLanguage(t *testing.T) {
 
 		assert.Contains(t, decodeBody[apigen.Address](t, response, http.StatusOK).Address, expected)
 	}
+}
+
+func TestSuggestPlaces_FollowsAcceptLanguage(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+
+	for language, expected := range map[string]string{"ko-KR": "홍대", "en": "Hongdae"} {
+		response := server.visitor.withHeader("Accept-Language", language).get(t, "/places?q=hongdae")
+
+		assert.Equal(t, expected, decodeBody[apigen.PlaceList](t, response, http.StatusOK).Items[0].Name)
+	}
+}
+
+func TestSuggestPlaces_ReturnsEveryFieldOfPlace(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t, func(s *testServer) {
+		place := gazetteer.Place{Name: "Hongdae", Region: "Seoul", Lat: 37.5, Lng: 126.9, Zoom: 15}
+		s.dependencies.Gazetteer = fakeplaces.Gazetteer{Places: []gazetteer.Place{place}}
+	})
+
+	actual := decodeBody[apigen.PlaceList](t, server.visitor.get(t, "/places?q=a"), http.StatusOK).Items
+
+	assert.Equal(t, []apigen.Place{{Name: "Hongdae", Region: "Seoul", Lat: 37.5, Lng: 126.9, Zoom: 15}}, actual)
 }

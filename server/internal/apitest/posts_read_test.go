@@ -104,3 +104,24 @@ func TestGetPost_RejectsUnknownID(t *testing.T) {
 
 	assertProblem(t, response, http.StatusNotFound, "not_found")
 }
+
+func TestListPosts_ReturnsNoCursorWhenLastPageIsFull(t *testing.T) {
+	t.Parallel()
+	_, _, author := newPostScenario(t)
+
+	page := author.listPosts(t, "limit=1")
+
+	assert.Nil(t, page.NextCursor)
+}
+
+func TestListPosts_RepeatsNoPostAfterConcurrentInsert(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	member.createPostsWithTexts(t, "First", "Second")
+	firstPage := member.listPosts(t, "limit=1")
+	member.createPostsWithTexts(t, "Third")
+
+	secondPage := member.listPosts(t, "cursor="+*firstPage.NextCursor)
+
+	assert.Equal(t, []string{"First"}, listPostTexts(secondPage.Items))
+}

@@ -87,3 +87,13 @@ func TestUpdatePost_RejectsUnknownStore(t *testing.T) {
 
 	assertFieldError(t, response, "storeId", "not_found")
 }
+
+func TestUpdatePost_RemovesStoreWhenStoreIDIsOmitted(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+	post := member.createPostFrom(t, apigen.PostInput{Text: "Hello", StoreID: &store.ID})
+
+	edited := member.updatePost(t, post.ID, apigen.PostInput{Text: "Hello"})
+
+	assert.Nil(t, edited.StoreID)
+}

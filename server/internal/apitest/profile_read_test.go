@@ -52,3 +52,13 @@ func TestListUserReviews_ReturnsOnlyThatMembersReviews(t *testing.T) {
 
 	assert.Equal(t, []apigen.Review{review}, actual)
 }
+
+func TestGetProfile_RejectsUserWithoutNickname(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	user := server.signIn(t, "new user")
+
+	response := server.visitor.get(t, buildUserPath(user))
+
+	assertProblem(t, response, http.StatusNotFound, "not_found")
+}

@@ -116,3 +116,34 @@ func TestUpdateMe_RecordsTermsAcceptanceWithFirstNickname(t *testing.T) {
 
 	assert.Equal(t, 1, server.countRows(t, "users WHERE terms_accepted_at <= $1", time.Now()))
 }
+
+func TestUpdateMe_DeletesReplacedAvatar(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	replaced := member.uploadImage(t)
+	member.setAvatar(t, replaced.URL)
+
+	member.setAvatar(t, member.uploadImage(t).URL)
+
+	assert.Equal(t, http.StatusNotFound, member.get(t, replaced.URL).status)
+}
+
+func TestUpdateMe_RejectsUploadOfOtherMemberAsAvatar(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	upload := server.createMember(t).uploadImage(t)
+
+	response := server.createMember(t).put(t, "/me", apigen.ProfileInput{Nickname: "Bori", AvatarURL: &upload.URL})
+
+	assertFieldError(t, response, "avatarUrl", "not_found")
+}
+
+func TestUpdateMe_AcceptsOwnNicknameInOtherCase(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	member.setNickname(t, "bori")
+
+	member.setNickname(t, "Bori")
+
+	assert.Equal(t, new("Bori"), member.getMe(t).Nickname)
+}

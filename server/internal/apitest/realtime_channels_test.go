@@ -74,3 +74,24 @@ func TestLeave_StopsEvents(t *testing.T) {
 
 	assert.Empty(t, socket.readQueuedTypes(t))
 }
+
+func TestJoin_RepeatedRequestDeliversEachEventOnce(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	socket := server.visitor.joinChannel(t, buildChannel("post", post.ID))
+	socket.sendJoin(t, buildChannel("post", post.ID))
+
+	author.setLike(t, post.ID, true)
+
+	assert.Equal(t, []string{"post:like"}, socket.readQueuedTypes(t))
+}
+
+func TestJoin_IsUnavailableWithoutDatabase(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	server.Pool.Close()
+
+	reply := server.visitor.openSocket(t).sendJoin(t, buildChannel("post", uuid.New()))
+
+	assert.Equal(t, new(apigen.ProblemCodeUnavailable), reply.Code)
+}

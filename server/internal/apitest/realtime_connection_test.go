@@ -14,7 +14,7 @@ import (
 
 func TestWebSocket_ChecksOrigin(t *testing.T) {
 	t.Parallel()
-	server := newTestServer(t, func(s *testServer) { s.config.CORSAllowedOrigins = []string{"https://a.example"} })
+	server := newTestServer(t, withAllowedOrigin("https://a.example"))
 
 	for origin, expectedStatus := range map[string]int{
 		server.visitor.baseURL: http.StatusSwitchingProtocols,
@@ -87,4 +87,13 @@ func TestWebSocket_ClosesOnShutdown(t *testing.T) {
 	server.stop()
 
 	socket.assertClosedByServer(t)
+}
+
+func TestWebSocket_IgnoresUnknownMessageType(t *testing.T) {
+	t.Parallel()
+	socket := newTestServer(t).visitor.openSocket(t)
+
+	require.NoError(t, socket.WriteJSON(object{"type": "typing"}))
+
+	assert.Empty(t, socket.readQueuedTypes(t))
 }

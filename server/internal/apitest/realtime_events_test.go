@@ -137,3 +137,15 @@ func TestRealtime_ReachesClientsOfEachInstanceOnce(t *testing.T) {
 	assert.Equal(t, new(1), remote.readMessage(t).LikeCount)
 	assert.Equal(t, []string{"post:like"}, local.readQueuedTypes(t))
 }
+
+func TestRealtime_UpdatesInboxWhenNotificationsAreRead(t *testing.T) {
+	t.Parallel()
+	server, post, author := newPostScenario(t)
+	server.createMember(t).createComment(t, post.ID, "Hello")
+	notification := server.listInbox(t, author)[0]
+	socket := author.joinChannel(t, buildChannel("user", author.User.ID))
+
+	author.markRead(t, notification)
+
+	assert.Equal(t, []string{"inbox:update"}, socket.readQueuedTypes(t))
+}

@@ -79,3 +79,18 @@ func TestCreateReport_RetriesRefusedMail(t *testing.T) {
 	server.waitForJobs(t)
 	assert.Len(t, inbox.messages, 1)
 }
+
+func TestCreateReport_OmitsReporterFromMail(t *testing.T) {
+	t.Parallel()
+	var inbox smtpInbox
+	server, post, _ := newPostScenario(t, withSMTPServer(t, &inbox))
+	reporter := server.createMember(t)
+
+	reporter.createReport(t, target{"post", post.ID}, "spam")
+
+	server.waitForJobs(t)
+	require.Len(t, inbox.messages, 1)
+	message := <-inbox.messages
+	assert.NotContains(t, message, *reporter.User.Nickname)
+	assert.NotContains(t, message, reporter.User.ID.String())
+}

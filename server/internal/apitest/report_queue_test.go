@@ -59,3 +59,43 @@ func TestListReportGroups_RefusesMember(t *testing.T) {
 
 	assertProblem(t, member.get(t, "/moderation/reports"), http.StatusForbidden, "forbidden")
 }
+
+// newMixedQueueScenario returns the moderator of a queue with a dismissed group and a newer open one.
+func newMixedQueueScenario(t *testing.T) *testClient {
+	t.Helper()
+	server, post, _ := newPostScenario(t)
+	reporter, moderator := server.createMember(t), server.createModerator(t)
+	reporter.createReport(t, target{"post", post.ID}, "spam")
+	moderator.applyAction(t, "dismiss", target{"post", post.ID})
+	reporter.createReport(t, target{"post", post.ID}, "spam")
+	return moderator
+}
+
+func TestListReportGroups_ListsEveryStateByDefault(t *testing.T) {
+	t.Parallel()
+	moderator := newMixedQueueScenario(t)
+
+	groups := listAllPages[apigen.ReportGroup](t, moderator, "/moderation/reports?limit=1")
+
+	actual := mapItems(groups, func(group apigen.ReportGroup) apigen.ReportState { return group.State })
+	assert.Equal(t, []apigen.ReportState{"open", "dismissed"}, actual)
+}
+
+func TestListReportGroups_CountsOnlyOpenGroups(t *testing.T) {
+	t.Parallel()
+	moderator := newMixedQueueScenario(t)
+
+	page := decodeBody[apigen.ReportGroupPage](t, moderator.get(t, "/moderation/reports"), http.StatusOK)
+
+	assert.Equal(t, 1, page.OpenCount)
+}
+
+func TestListReportGroups_ReferencesStoreOfReview(t *testing.T) {
+	t.Parallel()
+	fixture := newContentFixture(t)
+	fixture.member.createReport(t, fixture.getTarget("review"), "spam")
+
+	group := fixture.moderator.listReportGroups(t, "open")[0]
+
+	assert.Equal(t, &fixture.review.StoreID, group.StoreID)
+}

@@ -94,3 +94,33 @@ func TestCreateReport_RejectsIDOfOtherTargetType(t *testing.T) {
 
 	assertProblem(t, response, http.StatusNotFound, "not_found")
 }
+
+func TestCreateReport_RejectsOwnAccount(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.sendReport(t, target{"user", member.User.ID}, "spam")
+
+	assertProblem(t, response, http.StatusForbidden, "forbidden")
+}
+
+func TestCreateReport_AcceptsGoodsTagThatReporterCreated(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+	tag := member.addGoodsTag(t, store.ID, "dino")
+
+	response := member.sendReport(t, target{"goods_tag", tag.ID}, "spam")
+
+	assert.Equal(t, http.StatusCreated, response.status)
+}
+
+func TestCreateReport_DoesNotHideTarget(t *testing.T) {
+	t.Parallel()
+	server, post, _ := newPostScenario(t)
+
+	for range 10 {
+		server.createMember(t).createReport(t, target{"post", post.ID}, "spam")
+	}
+
+	assert.Equal(t, post, server.visitor.getPost(t, post.ID))
+}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 )
 
@@ -45,5 +46,20 @@ func TestCoordinateParameters_RejectValueOutsideRange(t *testing.T) {
 				assertRefusalNames(t, visitor.get(t, path+"lat=37&lng="+invalid.lng), "lng")
 			})
 		}
+	}
+}
+
+func TestSearchParameters_RejectInvalidValue(t *testing.T) {
+	t.Parallel()
+	visitor := newTestServer(t).visitor
+
+	for expectedField, query := range map[string]string{
+		"scope": "scope=users",
+		"sort":  "scope=posts&sort=oldest",
+		"q":     "scope=posts&q=" + strings.Repeat("a", 201),
+	} {
+		t.Run(expectedField, func(t *testing.T) {
+			assertFieldError(t, visitor.get(t, "/search?"+query), expectedField, "invalid")
+		})
 	}
 }

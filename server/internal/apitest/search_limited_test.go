@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestSearchPosts_MatchesPrefixWhenIndexIsMissing(t *testing.T) {
@@ -31,4 +32,16 @@ func TestSearchStores_MatchesPrefixWhenIndexTimesOut(t *testing.T) {
 
 	assert.True(t, page.Limited)
 	assert.Equal(t, []string{"Capsule Corner"}, listStoreNames(page.Items))
+}
+
+func TestSearchPosts_OmitsHiddenPostFromLimitedResults(t *testing.T) {
+	t.Parallel()
+	server, post, _ := newPostScenario(t)
+	server.createModerator(t).hideTarget(t, target{"post", post.ID})
+	server.execSQL(t, "DROP TABLE post_search")
+
+	page := server.visitor.searchPosts(t, post.Text)
+
+	require.True(t, page.Limited)
+	assert.Empty(t, page.Items)
 }

@@ -116,3 +116,14 @@ func TestSearchPosts_FindsMatchBeyondScannedRows(t *testing.T) {
 
 	assert.Equal(t, []string{"new whale", "old whale"}, listPostTexts(page.Items))
 }
+
+func TestSearchPosts_OmitsDeletedPost(t *testing.T) {
+	t.Parallel()
+	_, post, author := newPostScenario(t)
+
+	author.deleteResource(t, buildPostPath(post.ID))
+
+	for _, sort := range []string{"newest", "likes", "comments", "views"} {
+		assert.Empty(t, listAllPages[apigen.Post](t, author, "/search?scope=posts&sort="+sort), sort)
+	}
+}

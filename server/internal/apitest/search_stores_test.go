@@ -83,3 +83,24 @@ func TestSearchStores_IgnoresRemovedGoodsTag(t *testing.T) {
 
 	assert.Empty(t, member.searchStores(t, "whale").Items)
 }
+
+func TestSearchStores_ListsNewestForEmptyQuery(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	owner.createStoreWith(t, object{"name": "Older"})
+	owner.createStoreWith(t, object{"name": "Newer"})
+
+	page := owner.searchStores(t, "")
+
+	assert.Equal(t, []string{"Newer", "Older"}, listStoreNames(page.Items))
+}
+
+func TestSearchStores_OmitsDeletedStore(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStore(t)
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	assert.Empty(t, owner.searchStores(t, store.Name).Items)
+}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -83,6 +84,18 @@ func TestListStoresInArea_ReportsMoreThanTwoHundred(t *testing.T) {
 	assert.True(t, area.HasMore)
 }
 
+func TestListStoresInArea_ReportsNoMoreAtExactlyTwoHundred(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	for range 200 {
+		owner.createStore(t)
+	}
+
+	area := owner.listStoresInArea(t, hongdaeViewport)
+
+	assert.False(t, area.HasMore)
+}
+
 func TestListStoresInArea_FiltersBeforeLimiting(t *testing.T) {
 	t.Parallel()
 	owner := newTestServer(t).createMember(t)
@@ -103,6 +116,23 @@ func TestListStoresInArea_RejectsInvalidBounds(t *testing.T) {
 	for _, bbox := range []string{"1,2,3", "a,b,c,d", "NaN,0,1,1", "0,0,Inf,1", "2,0,1,1", "0,-91,1,1"} {
 		t.Run(bbox, func(t *testing.T) {
 			assertFieldError(t, server.visitor.get(t, "/stores?bbox="+bbox), "bbox", "invalid")
+		})
+	}
+}
+
+func TestListStoresInArea_RejectsInvalidFilter(t *testing.T) {
+	t.Parallel()
+	visitor := newTestServer(t).visitor
+
+	for name, testCase := range map[string]struct{ parameter, value string }{
+		"unknown category":           {"categories", "books"},
+		"character outside alphabet": {"geohashPrefix", "wyda"},
+		"65 prefixes":                {"geohashPrefix", strings.Repeat("wydm,", 64) + "wydm"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			response := visitor.get(t, "/stores?"+hongdaeViewport+"&"+testCase.parameter+"="+testCase.value)
+
+			assertFieldError(t, response, testCase.parameter, "invalid")
 		})
 	}
 }

@@ -3,7 +3,6 @@ package apitest
 import (
 	"maps"
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -74,72 +73,6 @@ func TestCreateStore_RemovesDuplicateTags(t *testing.T) {
 	assert.Equal(t, []string{"Swap box", "키링"}, store.Tags)
 }
 
-func TestCreateStore_AcceptsPhoneFormats(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-
-	for phone, expected := range map[string]string{
-		"02-123-4567":    "02-123-4567",
-		"010 1234 5678":  "010 1234 5678",
-		"０１０１２３４５６７８":    "01012345678",
-		"0507-1234-5678": "0507-1234-5678",
-		"1588-0000":      "1588-0000",
-		"+82 2-123-4567": "+82 2-123-4567",
-	} {
-		t.Run(phone, func(t *testing.T) {
-			assert.Equal(t, expected, *owner.createStoreWith(t, object{"phone": phone}).Phone)
-		})
-	}
-}
-
-func TestCreateStore_NormalizesWebsite(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-
-	for website, expected := range map[string]string{
-		"shop.example.com":       "https://shop.example.com",
-		"HTTPS://example.com":    "https://example.com",
-		"https://example.com/가챠": "https://example.com/가챠",
-	} {
-		t.Run(website, func(t *testing.T) {
-			assert.Equal(t, expected, *owner.createStoreWith(t, object{"website": website}).Website)
-		})
-	}
-}
-
-func TestCreateStore_RejectsInvalidField(t *testing.T) {
-	t.Parallel()
-	owner := newTestServer(t).createMember(t)
-
-	for name, testCase := range map[string]struct {
-		field        string
-		value        any
-		expectedCode apigen.FieldErrorCode
-	}{
-		"short name":        {"name", "a", "too_short"},
-		"long name":         {"name", strings.Repeat("가", 41), "too_long"},
-		"no category":       {"categories", []string{}, "required"},
-		"four categories":   {"categories", []string{"capsule_toys", "figures", "trading_cards", "other"}, "too_many"},
-		"unknown category":  {"categories", []string{"books"}, "invalid"},
-		"latitude over 90":  {"lat", 90.1, "invalid"},
-		"blank address":     {"address", " ", "required"},
-		"long description":  {"description", strings.Repeat("a", 1001), "too_long"},
-		"long tag":          {"tags", []string{strings.Repeat("a", 21)}, "too_long"},
-		"eleven tags":       {"tags", strings.Split("abcdefghijk", ""), "too_many"},
-		"nine images":       {"images", make([]string, 9), "too_many"},
-		"incomplete phone":  {"phone", "010-12", "invalid"},
-		"javascript scheme": {"website", "JavaScript:void(0)", "invalid"},
-		"intent scheme":     {"website", "intent://example", "invalid"},
-		"mail address":      {"website", "mailto:shop@example.com", "invalid"},
-	} {
-		t.Run(name, func(t *testing.T) {
-			response := owner.post(t, "/stores", buildStoreInput(object{testCase.field: testCase.value}))
-
-			assertFieldError(t, response, testCase.field, testCase.expectedCode)
-		})
-	}
-}
-
 func TestCreateStore_FailsForTimeZoneThatDatabaseDoesNotKnow(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t, func(s *testServer) {
@@ -150,4 +83,13 @@ func TestCreateStore_FailsForTimeZoneThatDatabaseDoesNotKnow(t *testing.T) {
 
 	assertProblem(t, response, http.StatusInternalServerError, "internal")
 	assert.Empty(t, server.visitor.listStoresInArea(t, hongdaeViewport).Items)
+}
+
+func TestCreateStore_RemovesDuplicateCategories(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+
+	store := owner.createStoreWith(t, object{"categories": []string{"figures", "other", "figures"}})
+
+	assert.Equal(t, []apigen.Category{"figures", "other"}, store.Categories)
 }

@@ -56,3 +56,14 @@ func TestDeleteStore_RemovesImageFiles(t *testing.T) {
 	server.waitForJobs(t)
 	assert.Empty(t, server.listImageFiles(t))
 }
+
+func TestDeleteStore_ErasesDescriptionAndContactFields(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner := server.createMember(t)
+	store := owner.createStoreWith(t, object{"description": "Hello", "phone": "02-123-4567", "website": "shop.example.com"})
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	assert.Zero(t, server.countRows(t, "stores WHERE description || phone || website <> ''"))
+}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -58,4 +59,27 @@ func TestListNearestStores_FindsGoodsAtAnyDistance(t *testing.T) {
 	nearest := owner.listStores(t, "/stores/nearest?goods=dino&lat=37.55&lng=126.92")
 
 	assert.Equal(t, []string{"Suwon", "Busan"}, listStoreNames(nearest))
+}
+
+func TestListNearestStores_ReturnsAtMostFive(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	owner.createStoresWithGoods(t, slices.Repeat([]string{"dino"}, 6)...)
+
+	nearest := owner.listStores(t, "/stores/nearest?goods=dino&lat=37.55&lng=126.92")
+
+	assert.Len(t, nearest, 5)
+}
+
+func TestListStoresInArea_CombinesGoodsFilterWithCategories(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	for _, category := range []string{"figures", "other"} {
+		store := owner.createStoreWith(t, object{"name": category, "categories": []string{category}})
+		owner.addGoodsTag(t, store.ID, "dino")
+	}
+
+	area := owner.listStoresInArea(t, hongdaeViewport+"&goods=dino&categories=figures")
+
+	assert.Equal(t, []string{"figures"}, listStoreNames(area.Items))
 }

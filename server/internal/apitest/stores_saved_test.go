@@ -46,3 +46,24 @@ func TestListSavedStores_ReturnsMostRecentlySavedFirst(t *testing.T) {
 
 	assert.Equal(t, []string{"Older", "Newer"}, listStoreNames(saved))
 }
+
+func TestSaveStore_RepeatedRequestSavesOnce(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+	member.saveStore(t, store.ID)
+
+	member.saveStore(t, store.ID)
+
+	assert.Len(t, member.listStores(t, "/me/saved-stores"), 1)
+}
+
+func TestListSavedStores_OmitsDeletedStore(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+	store := member.createStore(t)
+	member.saveStore(t, store.ID)
+
+	member.deleteResource(t, buildStorePath(store.ID))
+
+	assert.Empty(t, member.listStores(t, "/me/saved-stores"))
+}

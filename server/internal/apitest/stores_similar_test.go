@@ -32,3 +32,15 @@ func TestListSimilarStores_CoversHundredMeters(t *testing.T) {
 
 	assert.Equal(t, []string{"Orbit, 89 m north"}, listStoreNames(similar))
 }
+
+func TestListSimilarStores_ReturnsAtMostFive(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	for range 6 {
+		owner.createStoreWith(t, object{"name": "Orbit", "lat": 37.55, "lng": 126.92})
+	}
+
+	similar := owner.listStores(t, "/stores/similar?lat=37.55&lng=126.92&name=Orbit")
+
+	assert.Len(t, similar, 5)
+}

@@ -54,3 +54,13 @@ func TestUpdateStore_UsesFirstImageAsCover(t *testing.T) {
 
 	assert.Equal(t, &second.ThumbnailURL, store.ThumbnailURL)
 }
+
+func TestUpdateStore_DeletesRemovedImage(t *testing.T) {
+	t.Parallel()
+	owner := newTestServer(t).createMember(t)
+	store := owner.createStoreWith(t, object{"images": owner.uploadImages(t, 1)})
+
+	owner.updateStore(t, store.ID, nil)
+
+	assert.Equal(t, http.StatusNotFound, owner.get(t, store.Images[0]).status)
+}

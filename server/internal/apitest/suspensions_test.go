@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"degul.app/server/internal/apigen"
@@ -70,4 +71,13 @@ func TestSuspend_PersistsAfterAccountDeletion(t *testing.T) {
 	member.deleteAccount(t, nil)
 
 	assert.True(t, server.signIn(t, "token").User.IsSuspended)
+}
+
+func TestSuspend_RejectsUnknownUser(t *testing.T) {
+	t.Parallel()
+	moderator := newTestServer(t).createModerator(t)
+
+	response := moderator.put(t, "/moderation/suspensions/"+uuid.NewString(), nil)
+
+	assertProblem(t, response, http.StatusNotFound, "not_found")
 }

@@ -80,3 +80,12 @@ func TestDeleteWatch_KeepsWatchOfOtherMember(t *testing.T) {
 
 	assert.Len(t, watcher.listWatches(t), 1)
 }
+
+func TestCreateWatch_RejectsBlankLabel(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	response := member.post(t, "/me/watched-goods", apigen.GoodsLabelInput{Label: "# "})
+
+	assertFieldError(t, response, "label", "required")
+}
