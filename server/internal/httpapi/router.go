@@ -53,7 +53,7 @@ func NewRouter(api *API) (http.Handler, error) {
 	})
 	return apigen.HandlerWithOptions(strictHandler, apigen.ChiServerOptions{
 		BaseRouter:       router,
-		Middlewares:      []apigen.MiddlewareFunc{api.newContractMiddleware(contract)},
+		Middlewares:      []apigen.MiddlewareFunc{setJSONContentLength, api.newContractMiddleware(contract)},
 		ErrorHandlerFunc: api.writeMalformedRequest,
 	}), nil
 }
