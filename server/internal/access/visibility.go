@@ -3,7 +3,7 @@ package access
 import (
 	"fmt"
 
-	"github.com/jackc/pgx/v5"
+	"degul.app/server/internal/postgres"
 )
 
 // Status is the moderation state of a post, comment, review, store or goods tag.
@@ -21,19 +21,27 @@ type Reason string
 
 // The visibility predicate of each content table.
 var (
-	PostVisibleSQL    = BuildVisibleSQL("posts.status", "posts.author_id")
-	CommentVisibleSQL = BuildVisibleSQL("comments.status", "comments.author_id")
-	StoreVisibleSQL   = BuildVisibleSQL("stores.status", "stores.owner_id")
-	ReviewVisibleSQL  = BuildVisibleSQL("reviews.status", "reviews.author_id")
-	// A viewer who added a goods tag is its author. For other viewers, its creator is, or,
-	// if they block the creator, any member who added it and whom they do not block.
-	GoodsTagVisibleSQL = BuildVisibleSQL("goods_tags.status", `coalesce(
-		(SELECT user_id FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id),
-		CASE WHEN `+BuildNotBlockedSQL("goods_tags.creator_id")+` THEN goods_tags.creator_id END,
-		(SELECT user_id FROM goods_tag_additions WHERE tag_id = goods_tags.id AND `+BuildNotBlockedSQL("user_id")+` LIMIT 1),
-		goods_tags.creator_id
-	)`)
+	PostVisibleSQL     = BuildVisibleSQL("posts.status", "posts.author_id")
+	CommentVisibleSQL  = BuildVisibleSQL("comments.status", "comments.author_id")
+	StoreVisibleSQL    = BuildVisibleSQL("stores.status", "stores.owner_id")
+	ReviewVisibleSQL   = BuildVisibleSQL("reviews.status", "reviews.author_id")
+	GoodsTagVisibleSQL = BuildVisibleSQL("goods_tags.status", goodsTagAuthorSQL)
 )
+
+// goodsTagAuthorSQL selects, among the creator of a tag and the members who added it, one who makes
+// the tag visible if any does: the viewer, or else a member whom the viewer does not block.
+var goodsTagAuthorSQL = `CASE
+	WHEN goods_tags.creator_id = @viewer_id
+		OR (goods_tags.status = 'active' AND ` + BuildNotBlockedSQL("goods_tags.creator_id") + `)
+	THEN goods_tags.creator_id
+	ELSE coalesce((
+		SELECT user_id
+		FROM goods_tag_additions
+		WHERE tag_id = goods_tags.id AND ` + BuildNotBlockedSQL("user_id") + `
+		ORDER BY user_id = @viewer_id DESC
+		LIMIT 1
+	), goods_tags.creator_id)
+END`
 
 // BuildVisibleSQL returns the predicate that every content query applies: deleted content is
 // visible to nobody, hidden content only to its author and to moderators, and no content to a
@@ -55,7 +63,7 @@ func BuildNotBlockedSQL(userColumn string) string {
 }
 
 // BindArgs adds @viewer_id and the other arguments of BuildVisibleSQL to args and returns args.
-func (v Viewer) BindArgs(args pgx.NamedArgs) pgx.NamedArgs {
+func (v Viewer) BindArgs(args postgres.NamedArgs) postgres.NamedArgs {
 	args["viewer_id"] = v.UserID
 	args["viewer_is_moderator"] = v.IsModerator
 	return args

@@ -60,7 +60,7 @@ func (s *Service) ListBlocks(
 		WHERE blocks.blocker_id = @viewer_id AND (blocks.created_at, users.id) < (@cursor_time, @cursor_id)
 		ORDER BY blocks.created_at DESC, users.id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{})))
 	if err != nil {
 		return pagination.Page[Block]{}, fmt.Errorf("select blocks: %w", err)
 	}

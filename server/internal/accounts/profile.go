@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
+	"degul.app/server/internal/postgres"
 )
 
 // Profile is a member as one viewer sees them. The counts cover the content that the viewer can see.
@@ -40,7 +41,7 @@ func (s *Service) GetProfile(ctx context.Context, viewer access.Viewer, userID u
 			CASE WHEN @viewer_is_moderator THEN suspended_at IS NOT NULL END
 		FROM users
 		WHERE id = @user_id AND nickname IS NOT NULL`,
-		viewer.BindArgs(pgx.NamedArgs{"user_id": userID}),
+		viewer.BindArgs(postgres.NamedArgs{"user_id": userID}),
 	).Scan(
 		&profile.ID, &profile.Nickname, &profile.AvatarID, &profile.CreatedAt,
 		&profile.PostCount, &profile.StoreCount, &profile.ReviewCount,

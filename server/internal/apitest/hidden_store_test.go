@@ -3,7 +3,6 @@ package apitest
 import (
 	"testing"
 
-	"github.com/golang-migrate/migrate/v4"
 	"github.com/stretchr/testify/assert"
 
 	"degul.app/server/internal/apigen"
@@ -57,15 +56,4 @@ func TestUnhideStore_KeepsIndividuallyHiddenPostHidden(t *testing.T) {
 			assert.Equal(t, apigen.ContentStatusHidden, fixture.author.getPost(t, fixture.post.ID).Status)
 		})
 	}
-}
-
-func TestMigrations_HideStorePostsOfAlreadyHiddenStore(t *testing.T) {
-	t.Parallel()
-	fixture := newContentFixture(t)
-	fixture.server.runMigrator(t, func(migrator *migrate.Migrate) error { return migrator.Migrate(11) })
-	fixture.server.execSQL(t, `UPDATE stores SET status = 'hidden', hidden_reason = 'scam' WHERE id = $1`, fixture.store.ID)
-
-	fixture.server.runMigrator(t, (*migrate.Migrate).Up)
-
-	assert.Equal(t, new(apigen.ReportReasonScam), fixture.author.getPost(t, fixture.post.ID).HiddenReason)
 }

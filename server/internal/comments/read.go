@@ -53,7 +53,7 @@ func (s *Service) ListComments(
 			AND (`+access.CommentVisibleSQL+` OR `+hasVisibleReplySQL+`)
 		ORDER BY comments.thread_id, comments.sequence_number
 		LIMIT @row_limit`,
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"post_id": postID})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{"post_id": postID})))
 	if err != nil {
 		return pagination.Page[Comment]{}, fmt.Errorf("select comments of post %s: %w", postID, err)
 	}
@@ -66,7 +66,7 @@ func (s *Service) ListComments(
 func getComment(ctx context.Context, querier postgres.Querier, viewer access.Viewer, commentID uuid.UUID) (Comment, error) {
 	rows, err := querier.Query(ctx, selectCommentsSQL+`
 		WHERE comments.id = @comment_id AND `+access.CommentVisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"comment_id": commentID}))
+		viewer.BindArgs(postgres.NamedArgs{"comment_id": commentID}))
 	if err != nil {
 		return Comment{}, fmt.Errorf("select comment %s: %w", commentID, err)
 	}

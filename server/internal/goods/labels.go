@@ -52,7 +52,7 @@ const suggestLabelsSQL = `
 func (s *Service) SuggestLabels(ctx context.Context, query string) ([]Label, error) {
 	key := textnorm.BuildKey(query)
 	rows, err := s.Pool.Query(ctx, suggestLabelsSQL,
-		pgx.NamedArgs{"key": key, "gram_query": postgres.BuildGramQuery(key), "row_limit": maxLabelCount})
+		postgres.NamedArgs{"key": key, "gram_query": postgres.BuildGramQuery(key), "row_limit": maxLabelCount})
 	if err != nil {
 		return nil, fmt.Errorf("select goods labels: %w", err)
 	}

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/postgres"
@@ -13,12 +12,12 @@ import (
 
 // ListTags returns the tags of storeID that are visible to the viewer, highest count first.
 func (s *Service) ListTags(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) ([]Tag, error) {
-	return selectTags(ctx, s.Pool, "goods_tags.store_id = @store_id", viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}))
+	return selectTags(ctx, s.Pool, "goods_tags.store_id = @store_id", viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
 }
 
 // getTag returns the tag with tagID, or ErrNotFound if it or its store is not visible to the viewer.
 func getTag(ctx context.Context, querier postgres.Querier, viewer access.Viewer, tagID uuid.UUID) (Tag, error) {
-	matches, err := selectTags(ctx, querier, "goods_tags.id = @tag_id", viewer.BindArgs(pgx.NamedArgs{"tag_id": tagID}))
+	matches, err := selectTags(ctx, querier, "goods_tags.id = @tag_id", viewer.BindArgs(postgres.NamedArgs{"tag_id": tagID}))
 	if err != nil {
 		return Tag{}, err
 	}
@@ -28,15 +27,13 @@ func getTag(ctx context.Context, querier postgres.Querier, viewer access.Viewer,
 	return matches[0], nil
 }
 
-func selectTags(ctx context.Context, querier postgres.Querier, condition string, args pgx.NamedArgs) ([]Tag, error) {
+func selectTags(ctx context.Context, querier postgres.Querier, condition string, args postgres.NamedArgs) ([]Tag, error) {
 	rows, err := querier.Query(ctx, `
 		SELECT
 			goods_tags.id, goods_tags.store_id, goods_tags.label, goods_tags.addition_count,
 			goods_tags.availability, goods_tags.reported_at, goods_tags.status, goods_tags.hidden_reason,
-			EXISTS (
-				SELECT FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id
-			) AS is_added_by_viewer,
-			(SELECT id FROM watches WHERE user_id = @viewer_id AND label_key = goods_tags.label_key) AS watch_id
+			EXISTS (SELECT FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id),
+			(SELECT id FROM watches WHERE user_id = @viewer_id AND label_key = goods_tags.label_key)
 		FROM goods_tags
 		JOIN stores ON stores.id = goods_tags.store_id AND `+access.StoreVisibleSQL+`
 		WHERE `+condition+` AND `+access.GoodsTagVisibleSQL+`
@@ -45,5 +42,13 @@ func selectTags(ctx context.Context, querier postgres.Querier, condition string,
 	if err != nil {
 		return nil, fmt.Errorf("select goods tags: %w", err)
 	}
-	return pgx.CollectRows(rows, pgx.RowToStructByName[Tag])
+	return postgres.CollectRows(rows, 0, listScanTargets)
+}
+
+func listScanTargets(tag *Tag) []any {
+	return []any{
+		&tag.ID, &tag.StoreID, &tag.Label, &tag.AdditionCount,
+		(*string)(&tag.Availability), &tag.ReportedAt, (*string)(&tag.Status), &tag.HiddenReason,
+		&tag.IsAddedByViewer, &tag.WatchID,
+	}
 }

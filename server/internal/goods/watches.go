@@ -69,7 +69,7 @@ func (s *Service) ListWatches(
 		WHERE user_id = @viewer_id AND (created_at, id) < (@cursor_time, @cursor_id)
 		ORDER BY created_at DESC, id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{})))
 	if err != nil {
 		return pagination.Page[Watch]{}, fmt.Errorf("select watches: %w", err)
 	}

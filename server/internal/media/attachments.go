@@ -5,9 +5,9 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/apperror"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
@@ -54,7 +54,7 @@ func (s *Service) ReplaceAttachments(
 	}
 
 	err = s.markDeleted(ctx, tx, "parent_id = @parent_id AND id <> ALL(@image_ids)",
-		pgx.NamedArgs{"parent_id": attachments.ParentID, "image_ids": imageIDs})
+		postgres.NamedArgs{"parent_id": attachments.ParentID, "image_ids": imageIDs})
 	if err != nil {
 		return nil, fmt.Errorf("detach images from %s: %w", attachments.ParentID, err)
 	}

@@ -10,6 +10,7 @@ import (
 	"gocloud.dev/gcerrors"
 
 	"degul.app/server/internal/outbox"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
@@ -17,25 +18,25 @@ const unattachedUploadLifetime = 24 * time.Hour
 
 // DeleteAttachments deletes the images of the posts, stores or users in parentIDs.
 func (s *Service) DeleteAttachments(ctx context.Context, tx *transaction.Tx, parentIDs []uuid.UUID) error {
-	return s.markDeleted(ctx, tx, "parent_id = ANY(@parent_ids)", pgx.NamedArgs{"parent_ids": parentIDs})
+	return s.markDeleted(ctx, tx, "parent_id = ANY(@parent_ids)", postgres.NamedArgs{"parent_ids": parentIDs})
 }
 
 // DeleteAvatarAndUploads deletes the images of ownerID that no post or store shows.
 func (s *Service) DeleteAvatarAndUploads(ctx context.Context, tx *transaction.Tx, ownerID uuid.UUID) error {
 	return s.markDeleted(ctx, tx, "owner_id = @owner_id AND (parent_id = @owner_id OR parent_id IS NULL)",
-		pgx.NamedArgs{"owner_id": ownerID})
+		postgres.NamedArgs{"owner_id": ownerID})
 }
 
 // DeleteExpiredUploads deletes the uploads that were not attached within their lifetime.
 func (s *Service) DeleteExpiredUploads(ctx context.Context) error {
 	return s.Transactions.Run(ctx, func(tx *transaction.Tx) error {
 		return s.markDeleted(ctx, tx, "parent_id IS NULL AND created_at < @created_before",
-			pgx.NamedArgs{"created_before": s.Now().Add(-unattachedUploadLifetime)})
+			postgres.NamedArgs{"created_before": s.Now().Add(-unattachedUploadLifetime)})
 	})
 }
 
 // markDeleted stops serving the images that satisfy condition, and enqueues the removal of their files.
-func (s *Service) markDeleted(ctx context.Context, tx *transaction.Tx, condition string, args pgx.NamedArgs) error {
+func (s *Service) markDeleted(ctx context.Context, tx *transaction.Tx, condition string, args postgres.NamedArgs) error {
 	args["now"] = s.Now()
 	marked, err := tx.Exec(ctx, `
 		UPDATE images

@@ -83,7 +83,7 @@ var selectVisibleImageSQL = `
 func (s *Service) OpenImage(
 	ctx context.Context, viewer access.Viewer, imageID uuid.UUID, variant Variant,
 ) (*blob.Reader, error) {
-	err := s.Pool.QueryRow(ctx, selectVisibleImageSQL, viewer.BindArgs(pgx.NamedArgs{"image_id": imageID})).Scan()
+	err := s.Pool.QueryRow(ctx, selectVisibleImageSQL, viewer.BindArgs(postgres.NamedArgs{"image_id": imageID})).Scan()
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil, ErrNotFound
 	}

@@ -17,7 +17,7 @@ const (
 
 // BuildURL returns the address at which the API serves a variant of imageID.
 func (s *Service) BuildURL(imageID uuid.UUID, variant Variant) string {
-	return s.PublicURL + "/media/" + buildObjectKey(imageID, variant)
+	return s.PublicURL + "/media/" + imageID.String() + "/" + string(variant)
 }
 
 // BuildURLs applies BuildURL to each of imageIDs.

@@ -11,6 +11,7 @@ import (
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
 )
 
 // ReportGroup is the reports of one target that are resolved together. Its ID is that of the first.
@@ -84,7 +85,7 @@ func (s *Service) ListReportGroups(
 	rows, err := s.Pool.Query(ctx, statement+`
 		ORDER BY groups.created_at DESC, groups.id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(pgx.NamedArgs{"state": state}))
+		page.BindArgs(postgres.NamedArgs{"state": state}))
 	if err != nil {
 		return Queue{}, fmt.Errorf("select report groups: %w", err)
 	}

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
@@ -86,7 +85,7 @@ func findOrInsertReport(ctx context.Context, tx *transaction.Tx, report Report, 
 		VALUES (@id, (SELECT id FROM open_group), @reporter_id, @reason, @target_text, @created_at)
 		ON CONFLICT (group_id, reporter_id) DO UPDATE SET reason = reports.reason
 		RETURNING id, reason, created_at`,
-		pgx.NamedArgs{
+		postgres.NamedArgs{
 			"id":          report.ID,
 			"target_type": report.Target.Type,
 			"target_id":   report.Target.ID,

@@ -10,6 +10,7 @@ import (
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
 	"degul.app/server/internal/notifications"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
@@ -83,7 +84,7 @@ func checkVisible(ctx context.Context, tx *transaction.Tx, viewer access.Viewer,
 		SELECT
 		FROM `+table.name+`
 		WHERE id = @target_id AND `+table.visibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"target_id": target.ID}),
+		viewer.BindArgs(postgres.NamedArgs{"target_id": target.ID}),
 	).Scan()
 	if errors.Is(err, pgx.ErrNoRows) {
 		return ErrTargetNotFound

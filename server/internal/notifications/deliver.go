@@ -3,9 +3,8 @@ package notifications
 import (
 	"context"
 
-	"github.com/jackc/pgx/v5"
-
 	"degul.app/server/internal/events"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
@@ -81,8 +80,8 @@ func getRecipientsSQL(notificationType Type) string {
 	}
 }
 
-func buildActivityArgs(activity Activity) pgx.NamedArgs {
-	return pgx.NamedArgs{
+func buildActivityArgs(activity Activity) postgres.NamedArgs {
+	return postgres.NamedArgs{
 		"id":            activity.ID,
 		"type":          activity.Type,
 		"actor_id":      activity.ActorID,

@@ -10,6 +10,7 @@ import (
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/events"
 	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/stores"
 	"degul.app/server/internal/transaction"
 )
@@ -62,7 +63,7 @@ func (s *Service) ListNotifications(
 			AND (notifications.created_at, notifications.id) < (@cursor_time, @cursor_id)
 		ORDER BY notifications.created_at DESC, notifications.id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{})))
 	if err != nil {
 		return pagination.Page[Notification]{}, fmt.Errorf("select notifications: %w", err)
 	}
@@ -79,7 +80,7 @@ func (s *Service) CountUnread(ctx context.Context, viewer access.Viewer) (int, e
 	err := s.Pool.QueryRow(ctx, `
 		SELECT count(*)
 		FROM (SELECT `+inboxSQL+` AND NOT notifications.is_read LIMIT @row_limit) AS unread`,
-		viewer.BindArgs(pgx.NamedArgs{"row_limit": maxUnreadCount}),
+		viewer.BindArgs(postgres.NamedArgs{"row_limit": maxUnreadCount}),
 	).Scan(&unreadCount)
 	if err != nil {
 		return 0, fmt.Errorf("count unread notifications: %w", err)

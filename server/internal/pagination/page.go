@@ -4,7 +4,8 @@ import (
 	"cmp"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+
+	"degul.app/server/internal/postgres"
 )
 
 const defaultLimit = 20
@@ -41,7 +42,7 @@ func (r Request) RowLimit() int {
 }
 
 // BindArgs adds @cursor_time, @cursor_value, @cursor_id and @row_limit to args and returns args.
-func (r Request) BindArgs(args pgx.NamedArgs) pgx.NamedArgs {
+func (r Request) BindArgs(args postgres.NamedArgs) postgres.NamedArgs {
 	args["cursor_time"] = r.Cursor.Time()
 	args["cursor_value"] = r.Cursor.SortValue
 	args["cursor_id"] = r.Cursor.ID

@@ -4,12 +4,12 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/events"
 	"degul.app/server/internal/media"
 	"degul.app/server/internal/notifications"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/textnorm"
 	"degul.app/server/internal/transaction"
 )
@@ -63,7 +63,7 @@ func (s *Service) writePost(
 		return err
 	}
 
-	_, err = tx.Exec(ctx, statement, viewer.BindArgs(pgx.NamedArgs{
+	_, err = tx.Exec(ctx, statement, viewer.BindArgs(postgres.NamedArgs{
 		"post_id":   postID,
 		"store_id":  input.StoreID,
 		"kind":      input.Kind,

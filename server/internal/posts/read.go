@@ -4,9 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
@@ -26,7 +28,7 @@ type Filter struct {
 
 // GetPost returns the post with postID, or ErrNotFound if it is not visible to the viewer.
 func (s *Service) GetPost(ctx context.Context, viewer access.Viewer, postID uuid.UUID) (Post, error) {
-	matches, err := s.selectNewest(ctx, "posts.id = @post_id", 1, viewer.BindArgs(pgx.NamedArgs{"post_id": postID}))
+	matches, err := s.selectNewest(ctx, "posts.id = @post_id", 1, viewer.BindArgs(postgres.NamedArgs{"post_id": postID}))
 	if err != nil {
 		return Post{}, err
 	}
@@ -52,7 +54,7 @@ func (s *Service) ListPosts(
 		condition += " AND posts.kind = @kind"
 	}
 
-	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
+	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), page.BindArgs(viewer.BindArgs(postgres.NamedArgs{
 		"store_id":  filter.StoreID,
 		"author_id": filter.AuthorID,
 		"kind":      filter.Kind,
@@ -74,7 +76,7 @@ func GetMetadata(
 		SELECT author_id, store_id, kind, status
 		FROM posts
 		WHERE id = @post_id AND `+access.PostVisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"post_id": postID}),
+		viewer.BindArgs(postgres.NamedArgs{"post_id": postID}),
 	).Scan(&post.AuthorID, &post.StoreID, &post.Kind, &post.Status)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Metadata{}, ErrNotFound
@@ -83,22 +85,21 @@ func GetMetadata(
 }
 
 // selectNewest returns the newest rowLimit visible posts that satisfy condition.
-// The limit is a literal inside the subquery, so that the cached plan joins only that many rows.
-func (s *Service) selectNewest(ctx context.Context, condition string, rowLimit int, args pgx.NamedArgs) ([]Post, error) {
-	subquery := fmt.Sprintf(`
+func (s *Service) selectNewest(ctx context.Context, condition string, rowLimit int, args postgres.NamedArgs) ([]Post, error) {
+	subquery := `
 		SELECT *
 		FROM posts
-		WHERE %s AND %s
-		ORDER BY %s
-		LIMIT %d`,
-		condition, access.PostVisibleSQL, NewestFirstSQL, rowLimit)
-	return SelectPosts(ctx, s.Pool, subquery, NewestFirstSQL, args)
+		WHERE ` + condition + ` AND ` + access.PostVisibleSQL + `
+		ORDER BY ` + NewestFirstSQL
+	return SelectPosts(ctx, s.Pool, subquery, NewestFirstSQL, rowLimit, args)
 }
 
-// SelectPosts completes the rows of subquery, which must select visible rows of the posts table.
-// orderBy may refer to posts and post_counters.
+// SelectPosts completes the first rowLimit rows of subquery, which must select visible rows of the
+// posts table. orderBy may refer to posts and post_counters.
+//
+// The limit is a literal inside the subquery, so that the cached plan joins only that many rows.
 func SelectPosts(
-	ctx context.Context, querier postgres.Querier, subquery, orderBy string, args pgx.NamedArgs,
+	ctx context.Context, querier postgres.Querier, subquery, orderBy string, rowLimit int, args postgres.NamedArgs,
 ) ([]Post, error) {
 	rows, err := querier.Query(ctx, `
 		SELECT
@@ -108,7 +109,7 @@ func SelectPosts(
 			`+stores.ReferenceColumnsSQL+`,
 			post_counters.like_count, post_counters.comment_count, post_counters.view_count,
 			coalesce((SELECT true FROM likes WHERE post_id = posts.id AND user_id = @viewer_id), false)
-		FROM (`+subquery+`) AS posts
+		FROM (`+subquery+` LIMIT `+strconv.Itoa(rowLimit)+`) AS posts
 		JOIN users ON users.id = posts.author_id
 		JOIN post_counters ON post_counters.post_id = posts.id
 		LEFT JOIN stores ON stores.id = posts.store_id AND `+access.StoreVisibleSQL+`
@@ -117,19 +118,17 @@ func SelectPosts(
 	if err != nil {
 		return nil, fmt.Errorf("select posts: %w", err)
 	}
-	return pgx.CollectRows(rows, scanPost)
+	return postgres.CollectRows(rows, rowLimit, listScanTargets)
 }
 
-// scanPost converts named string types, which pgx would otherwise scan by reflection.
-func scanPost(row pgx.CollectableRow) (Post, error) {
-	var post Post
-	err := row.Scan(
-		&post.ID, &post.StoreID, (*string)(&post.Kind), &post.Text, &post.ImageIDs,
+// listScanTargets converts the types that pgx would otherwise scan by reflection.
+func listScanTargets(post *Post) []any {
+	return []any{
+		&post.ID, &post.StoreID, (*string)(&post.Kind), &post.Text, (*pgtype.FlatArray[uuid.UUID])(&post.ImageIDs),
 		(*string)(&post.Status), &post.HiddenReason, &post.CreatedAt, &post.EditedAt,
 		&post.Author.ID, &post.Author.Nickname, &post.Author.AvatarID,
 		&post.Store.ID, &post.Store.OwnerID, &post.Store.Name, &post.Store.CoverImageID,
 		&post.LikeCount, &post.CommentCount, &post.ViewCount,
 		&post.Liked,
-	)
-	return post, err
+	}
 }

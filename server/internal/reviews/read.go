@@ -9,6 +9,7 @@ import (
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/stores"
 )
 
@@ -18,7 +19,7 @@ func (s *Service) GetOwnReview(ctx context.Context, viewer access.Viewer, storeI
 		return Review{}, ErrNotFound
 	}
 	matches, err := s.selectReviews(ctx, " AND reviews.store_id = @store_id AND reviews.author_id = @viewer_id",
-		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}))
+		viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
 	if err != nil {
 		return Review{}, err
 	}
@@ -36,18 +37,18 @@ func (s *Service) ListReviewsByStore(
 	if _, err := stores.GetMetadata(ctx, s.Pool, viewer, storeID); err != nil {
 		return pagination.Page[Review]{}, err
 	}
-	return s.selectPage(ctx, "reviews.store_id = @store_id", page, viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}))
+	return s.selectPage(ctx, "reviews.store_id = @store_id", page, viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
 }
 
 // ListReviewsByAuthor returns the visible reviews of authorID, newest first.
 func (s *Service) ListReviewsByAuthor(
 	ctx context.Context, viewer access.Viewer, authorID uuid.UUID, page pagination.Request,
 ) (pagination.Page[Review], error) {
-	return s.selectPage(ctx, "reviews.author_id = @author_id", page, viewer.BindArgs(pgx.NamedArgs{"author_id": authorID}))
+	return s.selectPage(ctx, "reviews.author_id = @author_id", page, viewer.BindArgs(postgres.NamedArgs{"author_id": authorID}))
 }
 
 func (s *Service) selectPage(
-	ctx context.Context, condition string, page pagination.Request, args pgx.NamedArgs,
+	ctx context.Context, condition string, page pagination.Request, args postgres.NamedArgs,
 ) (pagination.Page[Review], error) {
 	rows, err := s.selectReviews(ctx, `
 			AND `+condition+`
@@ -61,7 +62,7 @@ func (s *Service) selectPage(
 }
 
 // selectReviews returns the visible reviews that clauses select. clauses continues the WHERE clause.
-func (s *Service) selectReviews(ctx context.Context, clauses string, args pgx.NamedArgs) ([]Review, error) {
+func (s *Service) selectReviews(ctx context.Context, clauses string, args postgres.NamedArgs) ([]Review, error) {
 	rows, err := s.Pool.Query(ctx, `
 		SELECT
 			reviews.id, reviews.store_id, reviews.rating, reviews.text,

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
@@ -76,7 +75,7 @@ func (s *Service) upsertReview(
 	}
 
 	var reviewID uuid.UUID
-	err = tx.QueryRow(ctx, upsertReviewSQL, viewer.BindArgs(pgx.NamedArgs{
+	err = tx.QueryRow(ctx, upsertReviewSQL, viewer.BindArgs(postgres.NamedArgs{
 		"new_id":   postgres.NewID(),
 		"store_id": storeID,
 		"rating":   input.Rating,

@@ -1,8 +1,6 @@
 package search
 
 import (
-	"strconv"
-
 	"degul.app/server/internal/access"
 )
 
@@ -43,9 +41,9 @@ func (k sortKey) buildPrefixCandidates() candidateSet {
 		WHERE status <> 'deleted' AND ` + buildPrefixSQL("text_key")}
 }
 
-// buildPageSQL returns the query for the first rowLimit candidates that are visible and contain
-// every term. LIMIT 1 makes the join a nested loop, which reads posts only until the page is full.
-func (k sortKey) buildPageSQL(candidates candidateSet, rowLimit int) string {
+// buildMatchesSQL returns the query for the candidates that are visible and contain every term.
+// LIMIT 1 makes the join a nested loop, which reads posts only until the page is full.
+func (k sortKey) buildMatchesSQL(candidates candidateSet) string {
 	return `
 		SELECT posts.*
 		FROM (
@@ -62,6 +60,5 @@ func (k sortKey) buildPageSQL(candidates candidateSet, rowLimit int) string {
 			LIMIT 1
 		) AS posts
 		WHERE may_match
-		ORDER BY sort_value DESC, post_id DESC
-		LIMIT ` + strconv.Itoa(rowLimit)
+		ORDER BY sort_value DESC, post_id DESC`
 }

@@ -19,7 +19,7 @@ func (s *Service) SearchPosts(
 
 	var matches []posts.Post
 	selectPosts := func(tx pgx.Tx, candidates candidateSet) (err error) {
-		matches, err = posts.SelectPosts(ctx, tx, key.buildPageSQL(candidates, page.RowLimit()), key.resultOrderSQL, args)
+		matches, err = posts.SelectPosts(ctx, tx, key.buildMatchesSQL(candidates), key.resultOrderSQL, page.RowLimit(), args)
 		return err
 	}
 	// A common term fills the page from the next posts in sort order, sooner than the index could

@@ -4,8 +4,6 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/jackc/pgx/v5"
-
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
 	"degul.app/server/internal/postgres"
@@ -26,8 +24,8 @@ func parseQuery(text string) query {
 }
 
 // buildArgs returns the arguments of every search statement.
-func (q query) buildArgs(viewer access.Viewer, page pagination.Request) pgx.NamedArgs {
-	return page.BindArgs(viewer.BindArgs(pgx.NamedArgs{
+func (q query) buildArgs(viewer access.Viewer, page pagination.Request) postgres.NamedArgs {
+	return page.BindArgs(viewer.BindArgs(postgres.NamedArgs{
 		"patterns":   q.patterns,
 		"gram_query": q.buildGramQuery(),
 		"prefix":     strings.Join(q.terms, ""),

@@ -2,9 +2,11 @@ package search
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
@@ -60,11 +62,30 @@ func (s *Service) SearchStores(
 		return Result[stores.Summary]{}, err
 	}
 
-	for index := range matches {
-		matches[index].MatchedTag = query.findMatchingTag(matches[index].Tags)
+	if err := s.setMatchedTags(ctx, matches, query); err != nil {
+		return Result[stores.Summary]{}, err
 	}
 	err = s.Stores.SetMatchedGoods(ctx, viewer, matches, query.patterns)
 	return Result[stores.Summary]{Page: pagination.NewPage(matches, page, stores.BuildCursor), IsLimited: isLimited}, err
+}
+
+func (s *Service) setMatchedTags(ctx context.Context, matches []stores.Summary, query query) error {
+	storeIDs := make([]uuid.UUID, len(matches))
+	for index, match := range matches {
+		storeIDs[index] = match.ID
+	}
+	rows, err := s.Pool.Query(ctx, `SELECT id, tags FROM stores WHERE id = ANY($1)`, storeIDs)
+	if err != nil {
+		return fmt.Errorf("select store tags: %w", err)
+	}
+
+	var storeID uuid.UUID
+	var tags []string
+	_, err = pgx.ForEachRow(rows, []any{&storeID, &tags}, func() error {
+		matches[slices.Index(storeIDs, storeID)].MatchedTag = query.findMatchingTag(tags)
+		return nil
+	})
+	return err
 }
 
 // findMatchingTag returns the first of tags that contains a term, or an empty string.

@@ -1,14 +1,10 @@
 package stores
 
 import (
-	"cmp"
 	"context"
-	"slices"
 	"strings"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geo"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/postgres"
@@ -62,11 +58,9 @@ func (s *Service) selectNearest(
 		goodsPatterns = postgres.BuildSubstringPatterns(goodsKey)
 	}
 
-	// The extra candidates make up for the index ordering by planar instead of ground distance.
-	candidateCount := max(limit*3/2, minCandidateCount)
-	source, clauses := buildAreaSQL(len(filter.Categories) > 0, goodsKey != "")
-	candidates, err := s.SelectSummaries(ctx, s.Pool, source, clauses, candidateCount,
-		viewer.BindArgs(pgx.NamedArgs{
+	source := buildCandidatesSQL(len(filter.Categories) > 0, goodsKey != "")
+	nearest, err := s.SelectSummaries(ctx, s.Pool, source, groundDistanceOrderSQL, limit+1,
+		viewer.BindArgs(postgres.NamedArgs{
 			"west":             filter.Bounds.Left(),
 			"south":            filter.Bounds.Bottom(),
 			"east":             filter.Bounds.Right(),
@@ -78,18 +72,13 @@ func (s *Service) selectNearest(
 			"gram_query":       postgres.BuildGramQuery(goodsKey),
 			"center_lng":       center.Lon(),
 			"center_lat":       center.Lat(),
+			// The extra candidates make up for the index ordering by planar instead of ground distance.
+			"candidate_count": max(limit*3/2, minCandidateCount),
 		}))
 	if err != nil {
 		return Area{}, err
 	}
 
-	for index := range candidates {
-		candidate := &candidates[index]
-		candidate.distanceMeters = geo.DistanceHaversine(center, orb.Point{candidate.Lng, candidate.Lat})
-	}
-	slices.SortFunc(candidates, func(first, second Summary) int {
-		return cmp.Or(cmp.Compare(first.distanceMeters, second.distanceMeters), slices.Compare(first.ID[:], second.ID[:]))
-	})
-	area := Area{Stores: candidates[:min(len(candidates), limit)], HasMore: len(candidates) > limit}
+	area := Area{Stores: nearest[:min(len(nearest), limit)], HasMore: len(nearest) > limit}
 	return area, s.SetMatchedGoods(ctx, viewer, area.Stores, goodsPatterns)
 }

@@ -11,18 +11,20 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
+	"degul.app/server/internal/postgres"
 )
 
 // isTagMatchableSQL excludes hidden tags for every viewer, because a match cannot be marked as hidden.
 var isTagMatchableSQL = "goods_tags.status = 'active' AND " + access.GoodsTagVisibleSQL
 
-// hasGoodsSQL is a scalar subquery because the planner could turn EXISTS into a scan of every tag.
-var hasGoodsSQL = `(
+// hasUnblockedGoodsSQL holds unless the viewer's blocks cover every matching tag of a store that has
+// one. It uses a scalar subquery because the planner could turn EXISTS into a scan of every tag.
+var hasUnblockedGoodsSQL = `(NOT EXISTS (SELECT FROM blocks WHERE blocker_id = @viewer_id) OR (
 	SELECT true
 	FROM goods_tags
 	WHERE goods_tags.store_id = stores.id AND label_key LIKE ANY(@goods_patterns) AND ` + isTagMatchableSQL + `
 	LIMIT 1
-)`
+))`
 
 // GoodsMatch is a goods tag that a search or filter matched, with its latest stock report.
 type GoodsMatch struct {
@@ -51,7 +53,7 @@ func (s *Service) SetMatchedGoods(ctx context.Context, viewer access.Viewer, sum
 			(SELECT count(*) FROM unnest(@goods_patterns::text[]) AS pattern WHERE label_key LIKE pattern) DESC,
 			length(label_key),
 			reported_at DESC`,
-		viewer.BindArgs(pgx.NamedArgs{"store_ids": slices.Collect(maps.Keys(indexByStoreID)), "goods_patterns": patterns}))
+		viewer.BindArgs(postgres.NamedArgs{"store_ids": slices.Collect(maps.Keys(indexByStoreID)), "goods_patterns": patterns}))
 	if err != nil {
 		return fmt.Errorf("select matching goods tags: %w", err)
 	}

@@ -23,7 +23,7 @@ const JoinByIDSQL = ` CROSS JOIN LATERAL (SELECT * FROM ` + TableSQL + ` WHERE i
 // summaryColumnsSQL lists columns of TableSQL in the order of Summary.listScanTargets.
 const summaryColumnsSQL = `
 	stores.id, stores.name, stores.categories, stores.image_ids[1], stores.lat, stores.lng,
-	stores.address, stores.tags, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
+	stores.address, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
 	` + openStateColumnsSQL
 
 // NewestPageSQL ends the clauses of SelectSummaries for a page in the order of BuildCursor.
@@ -34,7 +34,7 @@ const NewestPageSQL = `
 func (s *Summary) listScanTargets() []any {
 	return []any{
 		&s.ID, &s.Name, &s.Categories, &s.CoverImageID, &s.Lat, &s.Lng,
-		&s.Address, &s.Tags, &s.ReviewCount, &s.RatingSum, (*string)(&s.Status), &s.CreatedAt,
+		&s.Address, &s.ReviewCount, &s.RatingSum, (*string)(&s.Status), &s.CreatedAt,
 		&s.OpenState.IsOpen, &s.OpenState.NextChangeLocalTime, &s.OpenState.NextChangeAt,
 	}
 }
@@ -45,17 +45,17 @@ func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uu
 	err := s.Pool.QueryRow(ctx, `
 		SELECT `+summaryColumnsSQL+`,
 			users.id, users.nickname, users.avatar_id,
-			stores.description, stores.image_ids, stores.phone, stores.website,
+			stores.description, stores.tags, stores.image_ids, stores.phone, stores.website,
 			stores.geohash, stores.post_count, stores.store_post_count, stores.rating_counts,
 			stores.opening_hours, stores.time_zone, stores.hidden_reason, stores.updated_at,
 			EXISTS (SELECT FROM saved_stores WHERE user_id = @viewer_id AND store_id = @store_id)
 		FROM `+TableSQL+`
 		JOIN users ON users.id = stores.owner_id
 		WHERE stores.id = @store_id AND `+access.StoreVisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID, "now": s.Now()}),
+		viewer.BindArgs(postgres.NamedArgs{"store_id": storeID, "now": s.Now()}),
 	).Scan(append(store.listScanTargets(),
 		&store.Owner.ID, &store.Owner.Nickname, &store.Owner.AvatarID,
-		&store.Description, &store.ImageIDs, &store.Phone, &store.Website,
+		&store.Description, &store.Tags, &store.ImageIDs, &store.Phone, &store.Website,
 		&store.Geohash, &store.PostCount, &store.StorePostCount, &store.RatingCounts,
 		&store.OpeningHours, &store.TimeZone, &store.HiddenReason, &store.UpdatedAt,
 		&store.IsSaved,
@@ -74,7 +74,7 @@ func (s *Service) ListStoresByOwner(
 	ctx context.Context, viewer access.Viewer, ownerID uuid.UUID, page pagination.Request,
 ) (pagination.Page[Summary], error) {
 	rows, err := s.SelectSummaries(ctx, s.Pool, TableSQL, " AND owner_id = @owner_id"+NewestPageSQL, page.RowLimit(),
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"owner_id": ownerID})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{"owner_id": ownerID})))
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
 
@@ -92,7 +92,7 @@ func GetMetadata(
 		SELECT owner_id, status
 		FROM stores
 		WHERE id = @store_id AND `+access.StoreVisibleSQL,
-		viewer.BindArgs(pgx.NamedArgs{"store_id": storeID}),
+		viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}),
 	).Scan(&store.OwnerID, &store.Status)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Metadata{}, ErrNotFound
@@ -103,7 +103,7 @@ func GetMetadata(
 // SelectSummaries returns the first rowLimit visible stores that clauses select. source is a FROM
 // clause that has the columns of TableSQL, and clauses continues the WHERE clause.
 func (s *Service) SelectSummaries(
-	ctx context.Context, querier postgres.Querier, source, clauses string, rowLimit int, args pgx.NamedArgs,
+	ctx context.Context, querier postgres.Querier, source, clauses string, rowLimit int, args postgres.NamedArgs,
 ) ([]Summary, error) {
 	args["now"], args["row_limit"] = s.Now(), rowLimit
 	rows, err := querier.Query(ctx, `
@@ -115,12 +115,5 @@ func (s *Service) SelectSummaries(
 	if err != nil {
 		return nil, fmt.Errorf("select stores: %w", err)
 	}
-
-	var summary Summary
-	scanTargets := summary.listScanTargets()
-	return pgx.AppendRows(make([]Summary, 0, rowLimit), rows, func(row pgx.CollectableRow) (Summary, error) {
-		summary = Summary{}
-		err := row.Scan(scanTargets...)
-		return summary, err
-	})
+	return postgres.CollectRows(rows, rowLimit, (*Summary).listScanTargets)
 }

@@ -10,6 +10,7 @@ import (
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/transaction"
 )
 
@@ -53,7 +54,7 @@ func (s *Service) ListSavedStores(
 			AND (saved_stores.created_at, stores.id) < (@cursor_time, @cursor_id)
 		ORDER BY saved_stores.created_at DESC, stores.id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(viewer.BindArgs(pgx.NamedArgs{"now": s.Now()})))
+		page.BindArgs(viewer.BindArgs(postgres.NamedArgs{"now": s.Now()})))
 	if err != nil {
 		return pagination.Page[SavedStore]{}, fmt.Errorf("select saved stores: %w", err)
 	}

@@ -31,7 +31,8 @@ func (s *Service) ListSimilarStores(
 	}
 
 	similar := slices.DeleteFunc(area.Stores, func(store Summary) bool {
-		return store.distanceMeters > similarStoreRadiusMeters || !areNamesSimilar(store.Name, name)
+		distanceMeters := geo.DistanceHaversine(point, orb.Point{store.Lng, store.Lat})
+		return distanceMeters > similarStoreRadiusMeters || !areNamesSimilar(store.Name, name)
 	})
 	return similar[:min(len(similar), maxSimilarStoreCount)], nil
 }

@@ -42,7 +42,6 @@ type Summary struct {
 	Lat          float64
 	Lng          float64
 	Address      string
-	Tags         []string
 	ReviewCount  int
 	RatingSum    int
 	Status       access.Status
@@ -51,8 +50,6 @@ type Summary struct {
 	// MatchedGoods and MatchedTag are what a search or a goods filter matched, if anything.
 	MatchedGoods *GoodsMatch
 	MatchedTag   string
-	// distanceMeters is the ground distance from the centre of an Area.
-	distanceMeters float64
 }
 
 // Store is a complete store. Phone and Website are empty if the owner gave none.
@@ -60,6 +57,7 @@ type Store struct {
 	Summary
 	Owner          accounts.Author
 	Description    string
+	Tags           []string
 	ImageIDs       []uuid.UUID
 	Phone          string
 	Website        string

@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/paulmach/orb"
 	"github.com/pierrre/geohash"
 
@@ -14,6 +13,7 @@ import (
 	"degul.app/server/internal/events"
 	"degul.app/server/internal/gazetteer"
 	"degul.app/server/internal/media"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/textnorm"
 	"degul.app/server/internal/transaction"
 )
@@ -97,7 +97,7 @@ func (s *Service) writeStore(
 		return err
 	}
 
-	_, err = tx.Exec(ctx, statement, viewer.BindArgs(pgx.NamedArgs{
+	_, err = tx.Exec(ctx, statement, viewer.BindArgs(postgres.NamedArgs{
 		"store_id":      storeID,
 		"name":          input.Name,
 		"name_key":      textnorm.BuildKey(input.Name),

@@ -69,5 +69,5 @@ WITH documents AS (
     INSERT INTO store_search (store_id, created_at, search_text)
     SELECT id, created_at, search_key || ' ' || goods_keys FROM documents
 )
-INSERT INTO store_goods_search (store_id, location, grams)
-SELECT id, project_coordinate(lng, lat), build_grams(goods_keys) FROM documents;
+INSERT INTO store_goods_search (store_id, location, grams, label_keys)
+SELECT id, project_coordinate(lng, lat), build_grams(goods_keys), goods_keys FROM documents;
