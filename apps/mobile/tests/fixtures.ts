@@ -120,3 +120,32 @@ export function buildProfile(overrides) {
     ...overrides,
   };
 }
+
+export function buildNotification(overrides) {
+  return {
+    id: 'notification-1',
+    type: 'like',
+    actor: otherAuthor,
+    actorCount: 1,
+    postId: 'post-1',
+    isRead: false,
+    createdAt: 1000,
+    ...overrides,
+  };
+}
+
+export function buildReportGroup(overrides) {
+  return {
+    id: 'report-1',
+    targetType: 'post',
+    targetId: 'post-1',
+    targetStatus: 'active',
+    author: otherAuthor,
+    texts: ['Reported text'],
+    reportCount: 1,
+    reasons: [{ reason: 'spam', count: 1 }],
+    state: 'open',
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}

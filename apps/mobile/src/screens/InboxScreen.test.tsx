@@ -2,23 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { mockRoute } from '../../tests/fakeApi';
 import { receiveMessage } from '../../tests/fakeSocket';
-import { buildPage, currentUser, otherAuthor } from '../../tests/fixtures';
+import { buildNotification, buildPage, currentUser } from '../../tests/fixtures';
 import { findButton, findRequest } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
 import { invalidateAllQueries } from '../api/queryClient';
-
-function buildNotification(overrides) {
-  return {
-    id: 'notification-1',
-    type: 'like',
-    actor: otherAuthor,
-    actorCount: 1,
-    postId: 'post-1',
-    isRead: false,
-    createdAt: 1000,
-    ...overrides,
-  };
-}
 
 function openInbox(overrides) {
   mockRoute('GET /notifications', buildPage([buildNotification(overrides)]));
@@ -47,7 +34,7 @@ it('keeps the unread marks while it is open', async () => {
   expect(await screen.findByRole('link', { name: /^Unread, bori_bear and 1 other/ })).toBeVisible();
 });
 
-it('updates the bell on inbox:update', async () => {
+it('updates the unread count on inbox:update', async () => {
   const { services } = await renderScreen('Feed', { viewer: currentUser });
   mockRoute('GET /notifications/unread-count', { unreadCount: 3 });
 

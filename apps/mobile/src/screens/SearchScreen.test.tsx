@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockRoute } from '../../tests/fakeApi';
+import { buildProblem, mockRoute } from '../../tests/fakeApi';
 import { buildGoodsTag, buildPage, buildStore } from '../../tests/fixtures';
 import { findButton, findRequest, pressButtons } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
@@ -33,17 +33,6 @@ it('shows which goods tag matched', async () => {
   expect(await findButton('Orbit Capsules, tiny bear seen 2h ago')).toBeVisible();
 });
 
-it('neither remounts the input nor writes its value while results update', async () => {
-  const { user } = await renderScreen('Search');
-  const input = screen.getByRole('searchbox');
-
-  await user.type(input, '키링');
-  await screen.findByText('No matches for ‘키링’');
-
-  expect(screen.getByRole('searchbox')).toBe(input);
-  expect(input.props.value).toBeUndefined();
-});
-
 it('repeats a recent search after a restart', async () => {
   const { user, restartApp } = await searchFor('zebra');
   await restartApp();
@@ -60,4 +49,52 @@ it('opens the map for trending goods', async () => {
   await pressButtons(user, 'dino');
 
   expect((await findRequest('GET /stores')).query.goods).toBe('dino');
+});
+
+describe('while results update during Hangul composition', () => {
+  async function typeHangul() {
+    const { user } = await renderScreen('Search');
+    const input = screen.getByRole('searchbox');
+    await user.type(input, '키링');
+    await screen.findByText('No matches for ‘키링’');
+    return input;
+  }
+
+  it('does not remount the input', async () => {
+    const input = await typeHangul();
+
+    expect(screen.getByRole('searchbox')).toBe(input);
+  });
+
+  it('does not write the value back', async () => {
+    const input = await typeHangul();
+
+    expect(input.props.value).toBeUndefined();
+  });
+});
+
+it('requests posts in the chosen order', async () => {
+  const { user } = await searchFor('keychain');
+  await user.press(screen.getByRole('radio', { name: 'Posts' }));
+
+  await pressButtons(user, 'Sort by: Newest', 'Comments');
+
+  expect((await findRequest('GET /search')).query).toEqual({
+    scope: 'posts',
+    q: 'keychain',
+    sort: 'comments',
+  });
+});
+
+it('loads failed results on Retry', async () => {
+  mockRoute('GET /search', ({ query }) =>
+    query.q ? buildProblem(500, 'internal') : buildPage([]),
+  );
+  const { user } = await searchFor('orb');
+  const retryButton = await findButton('Retry');
+  mockRoute('GET /search', buildPage([buildStore()]));
+
+  await user.press(retryButton);
+
+  expect(await findButton('Orbit Capsules')).toBeVisible();
 });

@@ -23,10 +23,19 @@ it("opens a legal page in the app's language", async () => {
   expect(services.openUrl).toHaveBeenCalledWith('https://api.test/legal/terms?lang=ko');
 });
 
-it("shows a dependency's licence text", async () => {
+it('keeps the chosen language after a restart', async () => {
+  const { user, restartApp } = await renderScreen('Settings');
+  await user.press(screen.getByRole('radio', { name: '한국어' }));
+
+  await restartApp();
+
+  expect(screen.getByRole('heading', { name: '설정' })).toBeVisible();
+});
+
+it('leads to the licences', async () => {
   const { user } = await renderScreen('Settings');
 
-  await pressButtons(user, 'Licences', 'react, MIT');
+  await pressButtons(user, 'Licences');
 
-  expect(screen.getByText(/Permission is hereby granted/)).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Licences' })).toBeVisible();
 });

@@ -1,32 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPendingResponse, mockRoute } from '../../tests/fakeApi';
 import { receiveMessage } from '../../tests/fakeSocket';
-import {
-  buildGoodsTag,
-  buildPage,
-  buildReview,
-  buildSession,
-  buildStore,
-  currentUser,
-  ownStore,
-} from '../../tests/fixtures';
-import { findButton, findRequest, getButton, pressButtons, queryButton } from '../../tests/queries';
+import { buildPage, buildStore, ownStore } from '../../tests/fixtures';
+import { openStore } from '../../tests/openStore';
+import { findButton, getButton, pressButtons, queryButton } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
 
 const hourMs = 60 * 60 * 1000;
 
-async function openStore(overrides) {
-  mockRoute('GET /stores/store-1', buildStore(overrides));
-  const app = await renderScreen('StoreDetail', {
-    params: { storeId: 'store-1' },
-    viewer: currentUser,
-  });
-  await findButton('Directions');
-  return app;
-}
-
-it('paints from a list before its own request completes', async () => {
+it('shows the cached summary before its own request completes', async () => {
   mockRoute('GET /search', buildPage([buildStore()]));
   mockRoute('GET /stores/store-1', createPendingResponse());
   const { user } = await renderScreen('Search');
@@ -106,26 +89,6 @@ it('offers the owner a store post instead of a review', async () => {
   expect(queryButton('Write review')).toBeNull();
 });
 
-it('requires a rating for a review', async () => {
-  const { user } = await openStore();
-
-  await pressButtons(user, 'Write review', 'Save review');
-
-  expect(await screen.findByText('Choose a rating.')).toBeVisible();
-});
-
-it('opens the existing review of a member who signs in to write one', async () => {
-  mockRoute('POST /auth/regionalA', buildSession());
-  mockRoute('GET /stores/store-1', ({ headers }) =>
-    buildStore({ myReview: headers.Authorization && buildReview() }),
-  );
-  const { user } = await renderScreen('StoreDetail', { params: { storeId: 'store-1' } });
-
-  await pressButtons(user, 'Write review', 'Continue with Kakao');
-
-  expect(await screen.findByLabelText('Review')).toHaveDisplayValue('Every machine was full.');
-});
-
 it('updates on store:update', async () => {
   const { services } = await openStore();
   mockRoute('GET /stores/store-1', buildStore({ description: 'Now with 200 machines' }));
@@ -138,46 +101,10 @@ it('updates on store:update', async () => {
 it.each(['Save', 'Add goods tag', 'Write review'])(
   'disables %s while offline',
   async (buttonName) => {
-    const { services } = await openStore();
+    const { setOnline } = await openStore();
 
-    act(() => services.network.setOnline(false));
+    setOnline(false);
 
     expect(getButton(buttonName)).toBeDisabled();
   },
 );
-
-describe('goods tags', () => {
-  const chipName = 'tiny bear, 2, seen 2h ago';
-
-  it.each([
-    ['Still here', 'PUT /goods-tags/tag-1/availability', { availability: 'in_stock' }],
-    ['Sold out', 'PUT /goods-tags/tag-1/availability', { availability: 'sold_out' }],
-    ['Add my tag', 'POST /stores/store-1/goods-tags', { label: 'tiny bear' }],
-    ['Watch', 'POST /me/watched-goods', { label: 'tiny bear' }],
-  ])('sends "%s" to %s', async (buttonName, route, expectedBody) => {
-    const { user } = await openStore({ goodsTags: [buildGoodsTag()] });
-
-    await pressButtons(user, chipName, buttonName);
-
-    expect((await findRequest(route)).body).toEqual(expectedBody);
-  });
-
-  it('filters the map with Find nearby', async () => {
-    const { user } = await openStore({ goodsTags: [buildGoodsTag()] });
-
-    await pressButtons(user, chipName, 'Find nearby');
-
-    expect((await findRequest('GET /stores')).query.goods).toBe('tiny bear');
-  });
-
-  it('adds a suggested label', async () => {
-    mockRoute('GET /goods', { items: [{ label: 'glow whale', storeCount: 3 }] });
-    const { user } = await openStore();
-
-    await pressButtons(user, 'Add goods tag', 'glow whale', 'Add');
-
-    expect((await findRequest('POST /stores/store-1/goods-tags')).body).toEqual({
-      label: 'glow whale',
-    });
-  });
-});

@@ -110,24 +110,34 @@ it('sends the hours of open days only', async () => {
   ]);
 });
 
-it("shows the server's field error and keeps the form", async () => {
-  mockRoute(
-    updateRoute,
-    buildProblem(422, 'validation_failed', [{ field: 'phone', code: 'invalid' }]),
-  );
-  const { user } = await openForm(buildStore({ phone: '02-000-0000' }));
-
-  await pressButtons(user, 'Save store');
-
-  expect(await screen.findByText('Enter a full phone number, like 02-123-4567.')).toBeVisible();
-  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('02-000-0000');
-});
-
-it('asks before discarding changes', async () => {
+it('keeps the input when discarding is canceled', async () => {
   const { user } = await openForm();
   await user.paste(screen.getByLabelText('Name'), 'Whale Pod');
 
   await pressButtons(user, 'Close', 'Cancel');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Whale Pod');
+});
+
+describe('when the server refuses the phone number', () => {
+  beforeEach(async () => {
+    mockRoute(
+      updateRoute,
+      buildProblem(422, 'validation_failed', [{ field: 'phone', code: 'invalid' }]),
+    );
+    const { user } = await openForm(buildStore({ phone: '02-987-6543' }));
+    await pressButtons(user, 'Save store');
+    await findRequest(updateRoute);
+    await screen.findAllByRole('alert');
+  });
+
+  it('shows the error of that field', () => {
+    expect(
+      screen.getByRole('alert', { name: 'Enter a full phone number, like 02-123-4567.' }),
+    ).toBeVisible();
+  });
+
+  it('keeps the number', () => {
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('02-987-6543');
+  });
 });

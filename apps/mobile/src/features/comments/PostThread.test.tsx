@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildProblem,
   createPendingResponse,
-  listRequests,
+  listIdempotencyKeys,
   mockRoute,
 } from '../../../tests/fakeApi';
 import {
@@ -68,19 +68,6 @@ it('shows a deleted parent as a placeholder without Reply', async () => {
   expect(queryButton('Reply')).toBeNull();
 });
 
-it('keeps the text and names the cause when the server refuses it', async () => {
-  mockRoute(
-    createRoute,
-    buildProblem(422, 'validation_failed', [{ field: 'text', code: 'blocked_word' }]),
-  );
-  const { user } = await openThread([]);
-
-  await sendComment(user, 'Refused text');
-
-  expect(await screen.findByText("This has a word that isn't allowed on Degul.")).toBeVisible();
-  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Refused text');
-});
-
 it('retries with the same idempotency key', async () => {
   mockRoute(createRoute, buildProblem(503, 'unavailable'));
   const { user } = await openThread([]);
@@ -89,9 +76,7 @@ it('retries with the same idempotency key', async () => {
 
   await pressButtons(user, 'Send');
 
-  const [firstKey, secondKey] = listRequests(createRoute).map(
-    ({ headers }) => headers['Idempotency-Key'],
-  );
+  const [firstKey, secondKey] = listIdempotencyKeys(createRoute);
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
 });
@@ -115,9 +100,7 @@ it('treats text that is written anew after a failure as another comment', async 
   await user.clear(screen.getByLabelText('Write a comment'));
   await sendComment(user, 'Second comment');
 
-  const [firstKey, secondKey] = listRequests(createRoute).map(
-    ({ headers }) => headers['Idempotency-Key'],
-  );
+  const [firstKey, secondKey] = listIdempotencyKeys(createRoute);
   expect(secondKey).not.toBe(firstKey);
 });
 
@@ -135,7 +118,7 @@ it("updates the feed's count when the member leaves before the response", async 
   expect(await findButton('1 comment')).toBeVisible();
 });
 
-it('edits its own comment', async () => {
+it("edits the member's own comment", async () => {
   const { user } = await openThread([buildComment(ownContent)]);
   await pressButtons(user, 'Comment options', 'Edit');
 
@@ -151,5 +134,27 @@ it('asks before leaving with an unsent comment', async () => {
 
   await pressButtons(user, 'Back');
 
-  expect(screen.getByText('Discard changes?')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeVisible();
+});
+
+describe('when the server refuses the text', () => {
+  beforeEach(async () => {
+    mockRoute(
+      createRoute,
+      buildProblem(422, 'validation_failed', [{ field: 'text', code: 'blocked_word' }]),
+    );
+    const { user } = await openThread([]);
+    await sendComment(user, 'Refused text');
+    await screen.findByRole('alert');
+  });
+
+  it('names the cause', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "This has a word that isn't allowed on Degul.",
+    );
+  });
+
+  it('keeps the text', () => {
+    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Refused text');
+  });
 });

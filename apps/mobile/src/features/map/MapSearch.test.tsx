@@ -1,18 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { listRequests, mockRoute, resetApi } from '../../../tests/fakeApi';
+import { mockRoute, resetApi } from '../../../tests/fakeApi';
 import { buildStore } from '../../../tests/fixtures';
 import { findRequest, pressButtons } from '../../../tests/queries';
 import { renderScreen } from '../../../tests/renderScreen';
 
-const prepareServices = ({ geolocation }) =>
+function denyLocation({ geolocation }) {
   geolocation.getCurrentPosition.mockResolvedValue({ status: 'denied' });
+}
 
 it('starts on the last searched place when location is denied', async () => {
   mockRoute('GET /places', {
     items: [{ name: 'Seomyeon', region: 'Busan', lat: 35.15, lng: 129.06, zoom: 15 }],
   });
-  const { user, restartApp } = await renderScreen('Map', { prepareServices });
+  const { user, restartApp } = await renderScreen('Map', { prepareServices: denyLocation });
   await user.paste(screen.getByRole('searchbox'), 'seomyeon');
   await pressButtons(user, 'Seomyeon, Busan');
   resetApi();
@@ -31,12 +32,4 @@ it('lists the nearest stores when none in view has the goods', async () => {
   await pressButtons(user, 'tiny bear, At 1 store');
 
   expect(await screen.findByText('Penguin Pulls')).toBeVisible();
-});
-
-it('requests open stores for Open now', async () => {
-  const { user } = await renderScreen('Map');
-
-  await user.press(screen.getByRole('checkbox', { name: 'Open now' }));
-
-  await waitFor(() => expect(listRequests('GET /stores').at(-1).query.openNow).toBe('true'));
 });

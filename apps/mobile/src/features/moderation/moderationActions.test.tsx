@@ -1,39 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPendingResponse, listRequests, mockRoute } from '../../../tests/fakeApi';
-import {
-  buildPage,
-  buildPost,
-  buildStore,
-  currentUser,
-  moderatorUser,
-  otherAuthor,
-} from '../../../tests/fixtures';
+import { createPendingResponse, mockRoute } from '../../../tests/fakeApi';
+import { buildPage, buildPost, currentUser, moderatorUser } from '../../../tests/fixtures';
+import { openStore } from '../../../tests/openStore';
 import { findRequest, pressButtons, queryButton } from '../../../tests/queries';
 import { renderScreen } from '../../../tests/renderScreen';
 
-function openQueue(overrides) {
-  const group = {
-    id: 'report-1',
-    targetType: 'post',
-    targetId: 'post-1',
-    targetStatus: 'active',
-    author: otherAuthor,
-    texts: ['Reported text'],
-    reportCount: 1,
-    reasons: [{ reason: 'spam', count: 1 }],
-    state: 'open',
-    createdAt: Date.now(),
-    ...overrides,
-  };
-  mockRoute('GET /moderation/reports', buildPage([group]));
-  return renderScreen('Reports', { viewer: moderatorUser });
+async function openPostMenu(viewer) {
+  mockRoute('GET /posts', buildPage([buildPost()]));
+  const app = await renderScreen('Feed', { viewer });
+  await pressButtons(app.user, 'Post options');
+  return app;
 }
 
 it('removes the posts of a blocked member before the feed reloads', async () => {
-  mockRoute('GET /posts', buildPage([buildPost()]));
-  const { user } = await renderScreen('Feed', { viewer: currentUser });
-  await pressButtons(user, 'Post options');
+  const { user } = await openPostMenu(currentUser);
   mockRoute('GET /posts', createPendingResponse());
 
   await pressButtons(user, 'Block bori_bear', 'Block');
@@ -42,11 +23,7 @@ it('removes the posts of a blocked member before the feed reloads', async () => 
 });
 
 it('reports a store as closed down', async () => {
-  mockRoute('GET /stores/store-1', buildStore());
-  const { user } = await renderScreen('StoreDetail', {
-    params: { storeId: 'store-1' },
-    viewer: currentUser,
-  });
+  const { user } = await openStore();
 
   await pressButtons(user, 'Store options', 'Report', 'Closed down');
 
@@ -58,37 +35,20 @@ it('reports a store as closed down', async () => {
 });
 
 it('offers no Hide to a member', async () => {
-  mockRoute('GET /posts', buildPage([buildPost()]));
-  const { user } = await renderScreen('Feed', { viewer: currentUser });
-
-  await pressButtons(user, 'Post options');
+  await openPostMenu(currentUser);
 
   expect(queryButton('Hide')).toBeNull();
 });
 
-it('dismisses the reports of deleted content', async () => {
-  const { user } = await openQueue({ targetStatus: 'deleted' });
+it('lets a moderator hide a post with a reason', async () => {
+  const { user } = await openPostMenu(moderatorUser);
 
-  await pressButtons(user, 'Dismiss', 'Dismiss');
+  await pressButtons(user, 'Hide', 'Spam');
 
   expect((await findRequest('POST /moderation/actions')).body).toEqual({
     targetType: 'post',
     targetId: 'post-1',
-    action: 'dismiss',
+    action: 'hide',
+    reason: 'spam',
   });
-});
-
-it('suspends a reported member', async () => {
-  const { user } = await openQueue({ targetType: 'user', targetId: 'user-2' });
-
-  await pressButtons(user, 'Suspend', 'Suspend');
-
-  await screen.findByText('Member suspended');
-  expect(listRequests('PUT /moderation/suspensions/user-2')).toHaveLength(1);
-});
-
-it('shows who resolved a report', async () => {
-  await openQueue({ state: 'actioned', resolvedBy: moderatorUser, resolvedAt: Date.now() });
-
-  expect(await screen.findByText('Actioned by yuna_spins')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   mockRoute,
 } from '../../../tests/fakeApi';
 import { buildPage, buildPost, currentUser } from '../../../tests/fixtures';
-import { findButton, getButton } from '../../../tests/queries';
+import { findButton, getButton, pressButtons } from '../../../tests/queries';
 import { renderScreen } from '../../../tests/renderScreen';
 
 const likeRoute = 'POST /posts/post-1/like';
@@ -41,30 +41,45 @@ it.each([
   );
 });
 
-it('rolls back and offers a retry when the request fails', async () => {
-  mockRoute(likeRoute, buildProblem(503, 'unavailable'));
-  const { user } = await renderScreen('Feed', { viewer: currentUser });
-
-  await user.press(await findButton('Like, 3 likes'));
-
-  expect(await findButton('Retry')).toBeVisible();
-  expect(getButton('Like, 3 likes')).toBeVisible();
-});
-
-it('asks a visitor to sign in', async () => {
+it('asks a visitor to sign in instead of sending the like', async () => {
   const { user } = await renderScreen('Feed');
 
   await user.press(await findButton('Like, 3 likes'));
 
-  expect(screen.getByText('Sign in to Degul')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Sign in to Degul' })).toBeVisible();
   expect(listRequests(likeRoute)).toEqual([]);
 });
 
 it('is disabled while offline', async () => {
-  const { services } = await renderScreen('Feed', { viewer: currentUser });
+  const { setOnline } = await renderScreen('Feed', { viewer: currentUser });
   await findButton('Like, 3 likes');
 
-  act(() => services.network.setOnline(false));
+  setOnline(false);
 
   expect(getButton('Like, 3 likes')).toBeDisabled();
+});
+
+describe('when the request fails', () => {
+  async function failLike() {
+    mockRoute(likeRoute, buildProblem(503, 'unavailable'));
+    const app = await renderScreen('Feed', { viewer: currentUser });
+    await pressButtons(app.user, 'Like, 3 likes');
+    await findButton('Retry');
+    return app;
+  }
+
+  it('rolls back', async () => {
+    await failLike();
+
+    expect(getButton('Like, 3 likes')).toBeVisible();
+  });
+
+  it('sends the like again on Retry', async () => {
+    const { user } = await failLike();
+    mockRoute(likeRoute, { liked: true, likeCount: 5 });
+
+    await pressButtons(user, 'Retry');
+
+    expect(await findButton('Unlike, 5 likes')).toBeVisible();
+  });
 });

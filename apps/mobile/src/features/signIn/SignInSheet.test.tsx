@@ -37,15 +37,6 @@ it('continues the interrupted action after the nickname step', async () => {
   expect(await screen.findByLabelText('Post text')).toBeVisible();
 });
 
-it('keeps a taken nickname in the field and explains it', async () => {
-  mockRoute('PUT /me', buildProblem(409, 'nickname_taken'));
-
-  await submitNickname('bori_bear');
-
-  expect(await screen.findByText('That nickname is taken.')).toBeVisible();
-  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('bori_bear');
-});
-
 it('rejects a one-character nickname', async () => {
   await submitNickname('a');
 
@@ -80,4 +71,20 @@ it('keeps no session when the nickname step is dismissed', async () => {
   await pressButtons(user, 'Close');
 
   expect(getSession()).toBeNull();
+});
+
+describe('when the nickname is taken', () => {
+  beforeEach(async () => {
+    mockRoute('PUT /me', buildProblem(409, 'nickname_taken'));
+    await submitNickname('bori_bear');
+    await screen.findByRole('alert');
+  });
+
+  it('names the cause', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('That nickname is taken.');
+  });
+
+  it('keeps it in the field', () => {
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('bori_bear');
+  });
 });
