@@ -28,3 +28,7 @@ export function keepFirstPages<Data>(
 export function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
+
+export function isLongList(data: unknown): data is InfiniteData<unknown> {
+  return isPagedData(data) && data.pages.length > maxRefetchPageCount;
+}

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type Query } from '@tanstack/react-query';
+import { type Query } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -9,7 +9,7 @@ import {
 import { getSession } from '../auth/session';
 import type { KeyValueStorage } from '../services/types';
 import { isPagedData, keepFirstPages } from './pages';
-import { postKeys } from './postCache';
+import { feedQueryHash } from './postCache';
 import { persistedQueryOptions, queryClient } from './queryClient';
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
@@ -50,9 +50,8 @@ function trimQuery(query: SavedQuery): SavedQuery {
 
 /** Keeps the feed and then the most recently loaded queries that fit. */
 function serializeCache(client: PersistedClient): string {
-  const feedHash = hashKey(postKeys.list({}));
   const getPriority = (query: SavedQuery): number =>
-    query.queryHash === feedHash ? Infinity : query.state.dataUpdatedAt;
+    query.queryHash === feedQueryHash ? Infinity : query.state.dataUpdatedAt;
   const candidates = [...client.clientState.queries]
     .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, maxQueryCount);

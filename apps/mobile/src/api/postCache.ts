@@ -1,4 +1,5 @@
 import { getPost, type ListPostsData, type Post } from '@degul/api-client';
+import { hashKey } from '@tanstack/react-query';
 
 import { removeCachedItems, updateCachedPages, updateCachedQueries } from './cachedPages';
 import { isNotFoundError } from './errors';
@@ -15,6 +16,8 @@ export const postKeys = {
   detail: (postId: string) => ['posts', 'detail', postId] as const,
 };
 
+export const feedQueryHash = hashKey(postKeys.list({}));
+
 /** Applies `update` to the post wherever it is cached. */
 export function updateCachedPost(postId: string, update: (post: Post) => Post): void {
   const updatePost = (post: Post): Post => (post.id === postId ? update(post) : post);
@@ -25,7 +28,13 @@ export function updateCachedPost(postId: string, update: (post: Post) => Post): 
 
 /** Restarts the requests in progress, whose responses could predate a write. */
 export function restartPostRequests(): void {
-  void queryClient.refetchQueries({ queryKey: postKeys.all, fetchStatus: 'fetching' });
+  const filters = { queryKey: postKeys.all, fetchStatus: 'fetching' } as const;
+  // usePagedQuery repeats a canceled request for a next page, without refetching the loaded ones.
+  void queryClient.cancelQueries({
+    ...filters,
+    predicate: ({ state }) => state.fetchMeta?.fetchMore !== undefined,
+  });
+  void queryClient.refetchQueries(filters);
 }
 
 /** Loads a post and brings every cached copy up to date. */

@@ -14,7 +14,9 @@ import { normalizeText } from '../lib/text';
 import { findCachedItem, removeCachedItems, updateCachedPages } from './cachedPages';
 import { commentKeys } from './comments';
 import { getPendingLike } from './likes';
+import { isLongList } from './pages';
 import {
+  feedQueryHash,
   fetchPost,
   type PostFilter,
   postKeys,
@@ -22,7 +24,12 @@ import {
   updateCachedPost,
 } from './postCache';
 import { profileKeys } from './profiles';
-import { invalidateQueries, persistedQueryOptions, truncateLists } from './queryClient';
+import {
+  invalidateMatchingQueries,
+  invalidateQueries,
+  persistedQueryOptions,
+  truncateLists,
+} from './queryClient';
 import { refetchForMessage, useChannel } from './realtime/useChannel';
 import { storeKeys } from './storeCache';
 import { usePagedQuery } from './usePagedQuery';
@@ -106,6 +113,12 @@ export async function removePost(postId: string): Promise<void> {
   invalidatePostLists();
 }
 
+/** A long feed is not refetched, since the caller has applied the change to it and it has no filter. */
 function invalidatePostLists(): void {
-  invalidateQueries(postKeys.lists, storeKeys.details, profileKeys.all);
+  invalidateMatchingQueries({
+    queryKey: postKeys.lists,
+    predicate: ({ queryHash, state }) => queryHash !== feedQueryHash || !isLongList(state.data),
+  });
+  invalidateQueries(storeKeys.details, profileKeys.all);
+  restartPostRequests();
 }

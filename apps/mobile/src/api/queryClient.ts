@@ -1,7 +1,7 @@
-import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 import { isNotFoundError, isTransientError } from './errors';
-import { isPagedData, keepFirstPages, maxRefetchPageCount } from './pages';
+import { isLongList, keepFirstPages, maxRefetchPageCount } from './pages';
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -25,21 +25,19 @@ export const persistedQueryOptions = {
 };
 
 /** Marks queries as outdated and refetches those on screen, replacing any request in progress. */
+export function invalidateMatchingQueries(filters: QueryFilters): void {
+  // Without the cancellation, a first request that predates the change would be kept.
+  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+}
+
 export function invalidateQueries(...queryKeys: QueryKey[]): void {
-  for (const queryKey of queryKeys) {
-    // Without the cancellation, a first request that predates the change would be kept.
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
-  }
+  queryKeys.forEach((queryKey) => invalidateMatchingQueries({ queryKey }));
 }
 
 /** Drops the pages after `maxRefetchPageCount` from the lists under `queryKey`. Scrolling loads them again. */
 export function truncateLists(queryKey: QueryKey): void {
   queryClient.setQueriesData({ queryKey }, (data: unknown) =>
-    isPagedData(data) && data.pages.length > maxRefetchPageCount
-      ? keepFirstPages(data, maxRefetchPageCount)
-      : undefined,
+    isLongList(data) ? keepFirstPages(data, maxRefetchPageCount) : undefined,
   );
 }
 

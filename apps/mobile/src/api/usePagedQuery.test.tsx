@@ -1,8 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { createPendingResponse, failWithNetworkError } from '../../tests/fakeApi';
 import { buildPage } from '../../tests/fixtures';
+import { renderPagedQuery } from '../../tests/renderPagedQuery';
 import { removeCachedItems } from './cachedPages';
 import { discardAllQueries, invalidateAllQueries, queryClient } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';
@@ -16,20 +16,9 @@ function createPageSource(text) {
   });
 }
 
-function QueryProvider({ children }) {
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-}
-
 async function renderList(pageCount) {
   const fetchPage = jest.fn(createPageSource('old'));
-  const { result } = renderHook(() => usePagedQuery({ queryKey, fetchPage }), {
-    wrapper: QueryProvider,
-  });
-  await waitFor(() => expect(result.current.items).toHaveLength(1));
-  for (let loadedCount = 1; loadedCount < pageCount; loadedCount++) {
-    result.current.fetchNextPage();
-    await waitFor(() => expect(result.current.items).toHaveLength(loadedCount + 1));
-  }
+  const result = await renderPagedQuery(() => usePagedQuery({ queryKey, fetchPage }), pageCount);
   return { result, fetchPage };
 }
 

@@ -1,13 +1,8 @@
-import {
-  type InfiniteData,
-  infiniteQueryOptions,
-  type QueryKey,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
+import { infiniteQueryOptions, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { PagedQuery } from '../lib/queryState';
-import { flattenPages, type Identified, maxRefetchPageCount, type Page } from './pages';
+import { flattenPages, type Identified, isLongList, type Page } from './pages';
 import { type persistedQueryOptions, queryClient } from './queryClient';
 
 interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryOptions> {
@@ -15,11 +10,6 @@ interface PagedQueryOptions<ResponsePage> extends Partial<typeof persistedQueryO
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: ResponsePage }>;
   enabled?: boolean;
   staleTime?: number;
-}
-
-/** A long list waits for a pull to refresh. */
-function isShortList(data: InfiniteData<unknown> | undefined): boolean {
-  return (data?.pages.length ?? 0) <= maxRefetchPageCount;
 }
 
 /** Loads a cursor-paginated list and flattens its pages. */
@@ -37,8 +27,9 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     queryFn: async ({ pageParam, signal }) =>
       (await fetchPage(pageParam || undefined, signal)).data,
     getNextPageParam: (page) => page.nextCursor,
-    refetchOnWindowFocus: ({ state }) => isShortList(state.data),
-    refetchOnReconnect: ({ state }) => isShortList(state.data),
+    // A long list waits for a pull to refresh.
+    refetchOnWindowFocus: ({ state }) => !isLongList(state.data),
+    refetchOnReconnect: ({ state }) => !isLongList(state.data),
   });
   const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
