@@ -24,9 +24,8 @@ func (k sortKey) buildScanCandidates() candidateSet {
 func (k sortKey) buildIndexCandidates() candidateSet {
 	return candidateSet{limitSQL: "ALL", selectSQL: `
 		WITH matches AS MATERIALIZED (
-			SELECT post_id, ` + k.column + `
+			SELECT post_id, ` + k.matchValueSQL + `
 			FROM post_search
-			LEFT JOIN post_counters USING (post_id)
 			WHERE build_grams(text_key) @@ @gram_query::text::tsquery
 		)
 		SELECT *, true FROM matches`}

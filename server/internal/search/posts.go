@@ -7,6 +7,7 @@ import (
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
+	"degul.app/server/internal/postgres"
 	"degul.app/server/internal/posts"
 )
 
@@ -25,7 +26,10 @@ func (s *Service) SearchPosts(
 	// A common term fills the page from the next posts in sort order, sooner than the index could
 	// list all of its matches. A rare term does not, but has few matches to sort.
 	searchIndex := func(tx pgx.Tx) error {
-		err := selectPosts(tx, key.buildScanCandidates())
+		isCommon, err := isQueryCommon(ctx, tx, query)
+		if isCommon {
+			err = selectPosts(tx, key.buildScanCandidates())
+		}
 		if err != nil || len(matches) == page.RowLimit() || len(query.terms) == 0 {
 			return err
 		}
@@ -37,4 +41,25 @@ func (s *Service) SearchPosts(
 
 	isLimited, err := s.runWithFallback(ctx, searchIndex, searchPrefix)
 	return Result[posts.Post]{Page: pagination.NewPage(matches, page, key.buildCursor), IsLimited: isLimited}, err
+}
+
+// isQueryCommon estimates from the newest 1,000 posts whether the first phase can fill a page.
+func isQueryCommon(ctx context.Context, tx pgx.Tx, query query) (bool, error) {
+	if len(query.terms) == 0 {
+		return true, nil
+	}
+
+	const minMatchCount = 3
+	var matchCount int
+	err := tx.QueryRow(ctx, `
+		SELECT count(*)
+		FROM (
+			SELECT
+			FROM (SELECT text_key FROM post_search ORDER BY created_at DESC LIMIT 1000) AS sample
+			WHERE `+hasTermsSQL+`
+			LIMIT @row_limit
+		) AS matches`,
+		postgres.NamedArgs{"patterns": query.patterns, "row_limit": minMatchCount},
+	).Scan(&matchCount)
+	return matchCount == minMatchCount, err
 }

@@ -22,6 +22,8 @@ type sortKey struct {
 	column string
 	// mayMatchSQL rejects what it can from the columns of table, which saves reading those posts.
 	mayMatchSQL string
+	// matchValueSQL is the value of column for a row of post_search.
+	matchValueSQL string
 	// cursorValueSQL is the cursor's sort value in the type of column.
 	cursorValueSQL string
 	// resultOrderSQL is the same order for posts.SelectPosts.
@@ -34,6 +36,7 @@ var sortKeys = map[Sort]sortKey{
 		table:          "post_search",
 		column:         "created_at",
 		mayMatchSQL:    hasTermsSQL,
+		matchValueSQL:  "created_at",
 		cursorValueSQL: "@cursor_time",
 		resultOrderSQL: posts.NewestFirstSQL,
 		buildCursor:    posts.BuildCursor,
@@ -48,6 +51,7 @@ func newCounterSortKey(column string, getCount func(posts.Post) int) sortKey {
 		table:          "post_counters",
 		column:         column,
 		mayMatchSQL:    "true",
+		matchValueSQL:  "(SELECT " + column + " FROM post_counters WHERE post_id = post_search.post_id)",
 		cursorValueSQL: "@cursor_value::bigint",
 		resultOrderSQL: column + " DESC, posts.id DESC",
 		buildCursor: func(post posts.Post) pagination.Cursor {
