@@ -1,59 +1,75 @@
-import { expect } from '@playwright/test';
+import { listScenes } from './catalog';
+import { test } from './fixtures';
+import { regularPhone, smallPhone } from './phones';
+import { emptyResponses, failRequests, lengthenTexts, stallRequests } from './routes';
+import { captureLargeFont, captureState } from './screenshots';
+import { waitUntilLoaded } from './waits';
 
-import { test } from '../support/fixtures';
-import { openScene, waitUntilStable } from './openScene';
-import { listScenes } from './scenes';
-import { enlargeFonts, listStates } from './states';
+/** Reconnects, which makes the app request its missing data again. */
+async function refetchData(page, dataPath) {
+  await page.context().setOffline(true);
+  const response = page.waitForResponse((other) => dataPath.test(new URL(other.url()).pathname));
+  await page.context().setOffline(false);
+  await response;
+  await waitUntilLoaded(page);
+}
 
-const phones = [
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-];
+function describeScene(language, scene, phones) {
+  const target = { language, scene, phones };
+  const title = `${scene.name} ${phones.map(({ viewport }) => viewport.width).join(' ')}`;
 
-async function captureBothThemes(page, variant, name) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await waitUntilStable(page);
-    await page.screenshot({ path: `screenshots/${variant}-${colorScheme}/${name}.png` });
+  test(`${title} with data`, async ({ openScene }) => {
+    const page = await openScene(scene, phones[0]);
+    await waitUntilLoaded(page);
+    await captureState(page, target, 'loaded');
+    await captureLargeFont(page, target);
+
+    await page.context().setOffline(true);
+    await captureState(page, target, 'offline');
+  });
+
+  if (!scene.hasFixedText) {
+    test(`${title} with the longest text`, async ({ openScene }) => {
+      const page = await openScene(scene, phones[0], lengthenTexts());
+      await waitUntilLoaded(page);
+      await captureState(page, target, 'longest-text');
+    });
+  }
+
+  if (scene.dataPath) {
+    test(`${title} without data`, async ({ openScene }) => {
+      const stalledRoutes = [];
+      const stallData = stallRequests(scene.dataPath, (route) => stalledRoutes.push(route));
+      const page = await openScene(scene, phones[0], stallData);
+      await captureState(page, target, 'loading');
+
+      await page.context().setOffline(true);
+      await Promise.all(stalledRoutes.map((route) => route.abort()));
+      await waitUntilLoaded(page);
+      await captureState(page, target, 'offline-uncached');
+
+      await failRequests(scene.dataPath)(page);
+      await refetchData(page, scene.dataPath);
+      await captureState(page, target, 'error');
+
+      await emptyResponses(scene.dataPath)(page);
+      await refetchData(page, scene.dataPath);
+      await captureState(page, target, 'empty');
+    });
   }
 }
 
-function describeVariant(language, { viewport, insets }) {
-  const variant = `${language}-${viewport.width}`;
-
-  test.describe(variant, () => {
-    test.use({ locale: language, viewport, contextOptions: { reducedMotion: 'reduce' } });
+for (const language of ['en', 'ko']) {
+  test.describe(language, () => {
+    test.use({ locale: language, contextOptions: { reducedMotion: 'reduce' } });
 
     for (const scene of listScenes(language)) {
-      for (const state of listStates(scene)) {
-        test(`${scene.name}.${state}`, async ({ browser, seededApiUrl }) => {
-          const { page, consoleErrors } = await openScene(
-            browser,
-            seededApiUrl,
-            scene,
-            state,
-            insets,
-          );
-
-          await captureBothThemes(page, variant, `${scene.name}.${state}`);
-          if (state === 'loaded') {
-            await page.context().setOffline(true);
-            await captureBothThemes(page, variant, `${scene.name}.offline`);
-            await page.context().setOffline(false);
-            await waitUntilStable(page);
-            await enlargeFonts(page);
-            await captureBothThemes(page, variant, `${scene.name}.large-font`);
-          }
-
-          expect(consoleErrors).toEqual([]);
-          await page.unrouteAll({ behavior: 'ignoreErrors' });
-          await page.context().close();
-        });
+      if (scene.hasMap) {
+        describeScene(language, scene, [regularPhone]);
+        describeScene(language, scene, [smallPhone]);
+      } else {
+        describeScene(language, scene, [regularPhone, smallPhone]);
       }
     }
   });
-}
-
-for (const language of ['en', 'ko']) {
-  phones.forEach((phone) => describeVariant(language, phone));
 }

@@ -19,21 +19,12 @@ interface Fixtures {
   openApp: (options?: OpenAppOptions) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { seededApiUrl: string }>({
+export const test = base.extend<Fixtures>({
   async apiUrl({}, use) {
     const server = await startApiServer(false);
     await use(server.url);
     await server.stop();
   },
-
-  seededApiUrl: [
-    async ({}, use) => {
-      const server = await startApiServer(true);
-      await use(server.url);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
 
   async createMember({ apiUrl }, use) {
     await use((nickname) => signUpMember(apiUrl, nickname));

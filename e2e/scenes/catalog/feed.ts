@@ -1,0 +1,42 @@
+import { failRequests, overrideItemFields, stallRequests } from '../routes';
+import type { Scene, Translations } from '../scene';
+import { dispatchPress, matchPrefix, pressButton, waitForElement } from '../steps';
+
+export function listFeedScenes(text: Translations): Scene[] {
+  return [
+    { name: 'feed', steps: [], dataPath: /^\/posts$/ },
+    { name: 'feed-signed-out', login: null, steps: [], hasFixedText: true },
+    {
+      name: 'feed-deleted-author',
+      routes: [overrideItemFields(/^\/posts$/, { author: undefined, store: undefined })],
+      steps: [],
+      hasFixedText: true,
+    },
+    {
+      name: 'feed-short-nickname',
+      routes: [overrideItemFields(/^\/posts$/, { author: { id: 'short', nickname: 'jo' } })],
+      steps: [],
+      hasFixedText: true,
+    },
+    {
+      name: 'retry-toast',
+      routes: [failRequests(/\/like$/, 500)],
+      steps: [],
+      repeatedStep: dispatchPress(/like|좋아요/i),
+      hasFixedText: true,
+    },
+    {
+      name: 'inbox',
+      routes: [stallRequests(/^\/notifications\/read$/)],
+      steps: [pressButton(matchPrefix(text.inbox.title))],
+      dataPath: /^\/notifications$/,
+    },
+    {
+      name: 'crash',
+      routes: [overrideItemFields(/^\/posts$/, { images: null })],
+      steps: [waitForElement('button', text.crash.restart)],
+      hasFixedText: true,
+      logsErrors: true,
+    },
+  ];
+}

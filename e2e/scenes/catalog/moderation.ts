@@ -1,0 +1,92 @@
+import { overrideFields, overrideItemFields } from '../routes';
+import type { Scene, Translations } from '../scene';
+import { clickElement, matchPrefix, pressButton } from '../steps';
+import { buildNavigation } from './navigation';
+
+const hiddenFields = { status: 'hidden', hiddenReason: 'false_information' };
+const profilePath = /^\/users\/[^/]+$/;
+
+export function listModerationScenes(text: Translations): Scene[] {
+  const { me, post, profile, store } = buildNavigation(text);
+  const postMenu = [pressButton(text.post.options)];
+  const reports = [...me, pressButton(text.reports.title)];
+
+  return [
+    {
+      name: 'report-sheet',
+      steps: [...post, pressButton(text.moderation.report)],
+      hasFixedText: true,
+    },
+    {
+      name: 'block-dialog',
+      steps: [...postMenu, pressButton(matchPrefix(text.blocks.blockMember))],
+    },
+    {
+      name: 'blocked-profile',
+      routes: [overrideFields(profilePath, { isBlocked: true })],
+      steps: profile,
+      hasFixedText: true,
+    },
+    {
+      name: 'hide-sheet',
+      login: 'moderator',
+      steps: [...postMenu, pressButton(text.moderation.hide)],
+      hasFixedText: true,
+    },
+    {
+      name: 'hidden-post',
+      login: 'moderator',
+      routes: [
+        overrideFields(/^\/posts\/[^/]+$/, hiddenFields),
+        overrideItemFields(/\/comments$/, hiddenFields),
+      ],
+      steps: post,
+      hasFixedText: true,
+    },
+    {
+      name: 'hidden-post-menu',
+      login: 'moderator',
+      routes: [overrideItemFields(/^\/posts$/, hiddenFields)],
+      steps: postMenu,
+      hasFixedText: true,
+    },
+    {
+      name: 'hidden-store',
+      login: 'owner',
+      routes: [overrideFields(/^\/stores\/[^/]+$/, hiddenFields)],
+      steps: store,
+      hasFixedText: true,
+    },
+    {
+      name: 'suspend-dialog',
+      login: 'moderator',
+      steps: [...profile, pressButton(text.profile.options), pressButton(text.moderation.suspend)],
+      hasFixedText: true,
+    },
+    {
+      name: 'suspended-profile',
+      login: 'moderator',
+      routes: [overrideFields(profilePath, { isSuspended: true })],
+      steps: profile,
+      hasFixedText: true,
+    },
+    {
+      name: 'suspended-me',
+      routes: [overrideFields(/^\/me$/, { isSuspended: true })],
+      steps: me,
+      hasFixedText: true,
+    },
+    { name: 'reports', login: 'moderator', steps: reports, dataPath: /\/reports$/ },
+    {
+      name: 'reports-actioned',
+      login: 'moderator',
+      steps: [...reports, clickElement('radio', text.reports.actioned)],
+    },
+    {
+      name: 'dismiss-dialog',
+      login: 'moderator',
+      steps: [...reports, pressButton(text.moderation.dismiss)],
+      hasFixedText: true,
+    },
+  ];
+}
