@@ -15,15 +15,22 @@ const debounceDelayMs = 200;
 
 interface SearchBoxProps extends Omit<
   AppTextInputProps,
-  'value' | 'style' | 'ref' | 'onChangeText'
+  'value' | 'style' | 'ref' | 'onChangeText' | 'onSubmitEditing'
 > {
   /** Receives the trimmed text when typing pauses. */
   onChangeTerm: (term: string) => void;
+  /** Receives the trimmed text on the search key, after `onChangeTerm` has. */
+  onSubmitTerm?: (term: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The input is uncontrolled, because writing its value back would interrupt Hangul composition. */
-export function SearchBox({ onChangeTerm, style, ...inputProps }: SearchBoxProps): ReactNode {
+export function SearchBox({
+  onChangeTerm,
+  onSubmitTerm,
+  style,
+  ...inputProps
+}: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
@@ -33,6 +40,11 @@ export function SearchBox({ onChangeTerm, style, ...inputProps }: SearchBoxProps
   function handleChangeText(text: string): void {
     setHasText(text !== '');
     reportTerm(text.trim());
+  }
+
+  function handleSubmit(text: string): void {
+    reportTerm.flush();
+    onSubmitTerm?.(text.trim());
   }
 
   function handleClear(): void {
@@ -52,6 +64,7 @@ export function SearchBox({ onChangeTerm, style, ...inputProps }: SearchBoxProps
         autoCorrect={false}
         maxLength={maxQueryLength}
         onChangeText={handleChangeText}
+        onSubmitEditing={(event) => handleSubmit(event.nativeEvent.text)}
         style={styles.input}
         {...inputProps}
       />

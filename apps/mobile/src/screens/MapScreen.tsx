@@ -105,13 +105,12 @@ export function MapScreen({
         distanceOrigin={deviceCoordinate ?? place?.center ?? center}
         collapsedHeight={sheetHeight}
       />
-      <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        <MapSearch
-          center={center}
-          onSelectPlace={handleSelectPlace}
-          onSelectGoods={(goods) => navigation.dispatch(CommonActions.setParams({ goods }))}
-        />
-      </View>
+
+      <MapSearch
+        center={center}
+        onSelectPlace={handleSelectPlace}
+        onSelectGoods={(goods) => navigation.dispatch(CommonActions.setParams({ goods }))}
+      />
     </View>
   );
 }

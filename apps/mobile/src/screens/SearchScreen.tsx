@@ -38,7 +38,7 @@ export function SearchScreen(): ReactNode {
           defaultValue={prefill.text}
           label={t(`search.${scope}Placeholder`)}
           onChangeTerm={setTerm}
-          onSubmitEditing={(event) => saveRecentSearch(scope, event.nativeEvent.text)}
+          onSubmitTerm={(submittedTerm) => saveRecentSearch(scope, submittedTerm)}
         />
         <SegmentedControl
           values={scopes}

@@ -10,10 +10,13 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { Coordinate } from '../../lib/geo';
 import { PlaceSuggestions } from './PlaceSuggestions';
+import { useAutoSelect } from './useAutoSelect';
 
 export interface MapSuggestionsProps {
   term: string;
   center: Coordinate;
+  /** Selects the first suggestion for `term` once it has loaded. */
+  isSubmitted: boolean;
   onSelectPlace: (place: Place) => void;
   onSelectGoods: (label: string) => void;
 }
@@ -23,12 +26,18 @@ const maxGoodsCount = 3;
 export function MapSuggestions({
   term,
   center,
+  isSubmitted,
   onSelectPlace,
   onSelectGoods,
 }: MapSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
-  const goods = useGoodsSuggestionsQuery(term).data?.slice(0, maxGoodsCount) ?? [];
+  const goodsQuery = useGoodsSuggestionsQuery(term);
+  const goods = goodsQuery.data?.slice(0, maxGoodsCount) ?? [];
+
+  // Goods are listed first, so a place can be selected only when they are known.
+  const canSelect = isSubmitted && !goodsQuery.isPending && !goodsQuery.isPlaceholderData;
+  useAutoSelect(canSelect ? goods[0]?.label : undefined, onSelectGoods);
 
   return (
     <Card style={[styles.card, { maxHeight: frame.height * 0.42 }]}>
@@ -46,6 +55,7 @@ export function MapSuggestions({
         <PlaceSuggestions
           term={term}
           center={center}
+          isSubmitted={canSelect && goods.length === 0}
           hasOtherMatches={goods.length > 0}
           onSelect={onSelectPlace}
         />

@@ -8,10 +8,13 @@ import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import type { Coordinate } from '../../lib/geo';
 import { NoMatches } from '../search/NoMatches';
+import { useAutoSelect } from './useAutoSelect';
 
 interface PlaceSuggestionsProps {
   term: string;
   center: Coordinate;
+  /** Selects the first suggestion for `term` once it has loaded. */
+  isSubmitted: boolean;
   /** Omits "No matches", because other suggestions are shown. */
   hasOtherMatches?: boolean;
   onSelect: (place: Place) => void;
@@ -20,10 +23,13 @@ interface PlaceSuggestionsProps {
 export function PlaceSuggestions({
   term,
   center,
+  isSubmitted,
   hasOtherMatches,
   onSelect,
 }: PlaceSuggestionsProps): ReactNode {
   const placesQuery = usePlaceSuggestionsQuery(term, center);
+  const firstPlace = placesQuery.isPlaceholderData ? undefined : placesQuery.data?.[0];
+  useAutoSelect(isSubmitted ? firstPlace : undefined, onSelect);
 
   if (!placesQuery.data || placesQuery.isPaused) {
     return (

@@ -18,7 +18,7 @@ export function PlaceSearchSheet({
   onSelect: (place: Place) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const [term, setTerm] = useState('');
+  const [search, setSearch] = useState({ term: '', isSubmitted: false });
 
   function handleSelect(place: Place): void {
     closeSheet();
@@ -27,12 +27,16 @@ export function PlaceSearchSheet({
 
   return (
     <Sheet isTall title={t('storeForm.searchPlace')}>
-      <SearchBox label={t('storeForm.placePlaceholder')} onChangeTerm={setTerm} />
+      <SearchBox
+        label={t('storeForm.placePlaceholder')}
+        onChangeTerm={(term) => setSearch({ term, isSubmitted: false })}
+        onSubmitTerm={(term) => setSearch({ term, isSubmitted: true })}
+      />
       <View>
-        {term === '' ? (
+        {search.term === '' ? (
           <AppText color="textSecondary">{t('storeForm.placeHint')}</AppText>
         ) : (
-          <PlaceSuggestions term={term} center={center} onSelect={handleSelect} />
+          <PlaceSuggestions {...search} center={center} onSelect={handleSelect} />
         )}
       </View>
     </Sheet>
