@@ -17,6 +17,8 @@ interface ChipProps {
   /** Makes the chip a checkbox. */
   isSelected?: boolean;
   selectedTone?: Tone;
+  /** Shows the selection as a solid fill, in place of a tint and a check mark. */
+  isSolid?: boolean;
   disabled?: boolean;
 }
 
@@ -27,11 +29,18 @@ export function Chip({
   icon,
   isSelected,
   selectedTone,
+  isSolid,
   disabled,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const { tones } = useTheme();
-  const tone = selectedTone ?? tones.primary;
+  const { colors, tones } = useTheme();
+  const tone = isSolid
+    ? { tint: colors.primary, text: colors.textOnFill }
+    : (selectedTone ?? tones.primary);
+  const selectedStyle = {
+    backgroundColor: tone.tint,
+    borderColor: isSolid ? tone.tint : tone.text,
+  };
 
   return (
     <Touchable
@@ -43,9 +52,7 @@ export function Chip({
       layoutHeight={sizes.chip}
       style={styles.target}
     >
-      <Row
-        style={[styles.chip, isSelected && { backgroundColor: tone.tint, borderColor: tone.text }]}
-      >
+      <Row style={[styles.chip, isSelected && selectedStyle]}>
         {typeof icon === 'string' ? <Icon name={icon} size={17} color="primaryText" /> : icon}
         <AppText
           variant="caption"
@@ -55,7 +62,9 @@ export function Chip({
         >
           {text}
         </AppText>
-        {isSelected && <Icon name="checkmark-circle" size={16} style={{ color: tone.text }} />}
+        {isSelected && !isSolid && (
+          <Icon name="checkmark-circle" size={16} style={{ color: tone.text }} />
+        )}
       </Row>
     </Touchable>
   );
@@ -64,6 +73,7 @@ export function Chip({
 const useStyles = createStyles(({ colors }) => ({
   target: { flexShrink: 1, maxWidth: '100%' },
   chip: {
+    minWidth: 50,
     minHeight: sizes.chip,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

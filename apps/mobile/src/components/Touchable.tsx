@@ -11,7 +11,7 @@ import {
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
-  /** The height that a smaller control takes in the layout. Its touch target overflows that height. */
+  /** The minimum height that a smaller control takes in the layout. Its touch target overflows that height. */
   layoutHeight?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -21,12 +21,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({
   label,
   role = 'button',
-  layoutHeight,
+  layoutHeight = sizes.touchTarget,
   disabled,
   style,
   onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const overflow = (sizes.touchTarget - layoutHeight) / 2;
+
   return (
     <Pressable
       role={role}
@@ -35,7 +37,7 @@ export function Touchable({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
-        layoutHeight !== undefined && { marginVertical: (layoutHeight - sizes.touchTarget) / 2 },
+        overflow > 0 && { marginVertical: -overflow, paddingVertical: overflow },
         style,
         pressed && styles.pressed,
         disabled && styles.disabled,

@@ -26,7 +26,7 @@ export function OpenStateText({
     );
   }
   return (
-    <AppText variant={variant} color="textSecondary" numberOfLines={1}>
+    <AppText variant={variant} color="textSecondary">
       <AppText variant={variant} weight="bold" color={isOpen ? 'primaryText' : 'dangerText'}>
         {t(isOpen ? 'hours.open' : 'hours.closed')}
       </AppText>

@@ -32,6 +32,7 @@ export function MapFilters({ filter, onChange }: MapFiltersProps): ReactNode {
         />
       )}
       <Chip
+        isSolid
         text={t('map.allCategories')}
         isSelected={filter.categories.length === 0}
         onPress={() => onChange({ ...filter, categories: [] })}

@@ -16,7 +16,7 @@ interface BylineProps {
   /** Shown and opened in place of the author. */
   store?: StoreReference;
   avatarSize?: number;
-  /** These two follow the name. With badges, they may wrap below it. */
+  /** These two follow the name, or wrap below a long one. */
   badges?: ReactNode;
   age?: ReactNode;
   menu: ReactNode;
@@ -61,7 +61,7 @@ export function Byline({
         />
       </Pressable>
       <View style={[styles.details, { minHeight: avatarSize }]}>
-        <Row wrap={badges !== undefined} gap="xs" rowGap={0}>
+        <Row wrap gap="xs" rowGap={0}>
           {name ? (
             <Touchable
               role="link"
@@ -70,7 +70,7 @@ export function Byline({
               onPress={handlePress}
               style={styles.name}
             >
-              <AppText weight="bold" numberOfLines={1}>
+              <AppText weight="bold" numberOfLines={2}>
                 {name}
               </AppText>
             </Touchable>
@@ -79,7 +79,7 @@ export function Byline({
               {t('common.deletedUser')}
             </AppText>
           )}
-          <Row gap="xs">
+          <Row wrap gap="xs" rowGap={0} style={styles.suffix}>
             {badges}
             {age}
           </Row>
@@ -91,7 +91,11 @@ export function Byline({
   );
 }
 
+const nameTargetOverflow = 32;
+
 const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: 2 },
-  name: { flexShrink: 1, maxWidth: '100%' },
+  // The touch target extends under the suffix, so that a short name leaves no gap.
+  name: { flexShrink: 1, paddingRight: nameTargetOverflow, marginRight: -nameTargetOverflow },
+  suffix: { flexShrink: 1, pointerEvents: 'none' },
 });

@@ -52,17 +52,17 @@ export const StoreRow = memo(function StoreRow({
       <Photo uri={store.thumbnailUrl} fallbackIcon="storefront-outline" style={styles.photo} />
       <View style={styles.details}>
         <HiddenBadge content={store} />
-        <Row justify="space-between">
-          <AppText weight="bold" numberOfLines={1}>
+        <Row justify="space-between" align="baseline">
+          <AppText weight="bold" numberOfLines={2}>
             <Highlight text={store.name} term={searchTerm} />
           </AppText>
           <AppText variant="caption" weight="bold" style={styles.fixed}>
             {distance}
           </AppText>
         </Row>
-        <Row gap="xs">
+        <Row gap="xs" align="baseline">
           <Icon name="star" size={13} color="accent" />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             <AppText variant="caption" weight="bold">
               {formatRating(store)}
             </AppText>

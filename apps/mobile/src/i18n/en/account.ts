@@ -44,16 +44,22 @@ export const profile = {
 export const profileTabs = {
   posts: {
     label: 'Posts',
+    unit_one: 'Post',
+    unit_other: 'Posts',
     mine: 'My posts',
     empty: 'No posts yet',
   },
   stores: {
     label: 'Stores',
+    unit_one: 'Store',
+    unit_other: 'Stores',
     mine: 'My stores',
     empty: 'No stores yet',
   },
   reviews: {
     label: 'Reviews',
+    unit_one: 'Review',
+    unit_other: 'Reviews',
     mine: 'My reviews',
     empty: 'No reviews yet',
   },

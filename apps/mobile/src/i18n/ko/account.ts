@@ -44,16 +44,22 @@ export const profile = {
 export const profileTabs = {
   posts: {
     label: '글',
+    unit_one: '글',
+    unit_other: '글',
     mine: '내 글',
     empty: '아직 글이 없어요',
   },
   stores: {
     label: '매장',
+    unit_one: '매장',
+    unit_other: '매장',
     mine: '내 매장',
     empty: '아직 매장이 없어요',
   },
   reviews: {
     label: '리뷰',
+    unit_one: '리뷰',
+    unit_other: '리뷰',
     mine: '내 리뷰',
     empty: '아직 리뷰가 없어요',
   },
