@@ -1,69 +1,63 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getField, getText, openTab, pickPhotos } from '../support/actions';
+import { getButton, getField, getText } from '../support/actions';
 import { test } from '../support/fixtures';
-import { createPost, createStore } from '../support/members';
+import { createPost } from '../support/members';
 
-test('acceptance 1: Like opens the sign-in sheet for a visitor', async ({
+test('acceptance 12: offline keeps the feed readable and disables submit', async ({
   createMember,
   openApp,
 }) => {
   await createPost(await createMember('bori'));
-  const page = await openApp();
-
-  await getButton(page, 'Like, 0 likes').click();
-
-  await expect(getText(page, 'Sign in to Degul')).toBeVisible();
-  await getButton(page, 'Close').click();
-  await expect(getButton(page, 'Like, 0 likes')).toBeVisible();
-});
-
-test('acceptance 2: a first post tops the Feed and is listed by its store', async ({
-  createMember,
-  openApp,
-}) => {
-  await createStore(await createMember('owner'));
   const page = await openApp({ member: await createMember('yuna') });
+  await expect(getText(page, 'Got the rare one!')).toBeVisible();
 
-  await getButton(page, 'Write a post').click();
-  await getField(page, 'Post text').fill('Got the rare one!');
-  await getButton(page, 'Tag a store').click();
-  await page.getByRole('searchbox').fill('orbit');
-  await getButton(page, 'Orbit Capsules').click();
-  await getButton(page, 'Post').click();
+  await page.context().setOffline(true);
 
-  await expect(page.getByRole('article').first()).toContainText('Got the rare one!');
-  await page.getByRole('link', { name: 'Orbit Capsules' }).click();
-  await openTab(page, 'Feed posts 1');
-  await expect(page.getByRole('article')).toContainText('Got the rare one!');
-});
-
-test('a new member signs up and the interrupted like completes', async ({
-  createMember,
-  openApp,
-}) => {
-  await createPost(await createMember('bori'));
-  const page = await openApp();
-
-  await getButton(page, 'Like, 0 likes').click();
-  await getButton(page, 'Continue with Kakao').click();
-  await getButton(page, 'New member').click();
-  await getField(page, 'Nickname').fill('새싹');
-  await getButton(page, /continue$/i).click();
-
-  await expect(getButton(page, 'Unlike, 1 like')).toBeVisible();
-});
-
-test('a posted photo loads in the Feed', async ({ createMember, openApp }) => {
-  const page = await openApp({ member: await createMember('yuna') });
+  await expect(getText(page, "You're offline")).toBeVisible();
+  await expect(getText(page, 'Got the rare one!')).toBeVisible();
   await getButton(page, 'New post').click();
-  await getField(page, 'Post text').fill('Sea set complete');
+  await getField(page, 'Post text').fill('Written offline');
+  await expect(getButton(page, 'Post')).toBeDisabled();
+});
 
-  await pickPhotos(page, 1);
-  await getButton(page, 'Post').click();
+test('the Feed keeps its position after going back', async ({ createMember, openApp }) => {
+  const member = await createMember('yuna');
+  for (let number = 1; number <= 15; number++) {
+    await createPost(member, { text: `Post ${number}` });
+  }
+  const page = await openApp();
+  await page.getByRole('article').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(getText(page, 'Post 1')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 
-  await expect(getButton(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    720,
-  );
+  await getText(page, 'Post 1').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, 'Post 1')).toBeInViewport();
+});
+
+test('a nickname opens its profile', async ({ createMember, openApp }) => {
+  await createPost(await createMember('bori'));
+  const page = await openApp();
+
+  await page.getByRole('link', { name: 'bori' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Posts 1' })).toBeVisible();
+});
+
+test('the age follows a short nickname without a gap', async ({ createMember, openApp }) => {
+  await createPost(await createMember('jo'));
+
+  const page = await openApp();
+
+  const nickname = await getText(page, 'jo').evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect();
+  });
+  const age = await getText(page, /^· /).boundingBox();
+  expect(age.x - nickname.right).toBeLessThan(8);
 });

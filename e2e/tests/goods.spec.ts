@@ -5,34 +5,51 @@ import { clickButtons, getButton, getField, openTab } from '../support/actions';
 import { test } from '../support/fixtures';
 import { createStore } from '../support/members';
 
-test('a watcher follows goods from their first tag until they sell out', async ({
+function addBearTag({ client }, { id }) {
+  return addGoodsTag({ client, path: { id }, body: { label: 'tiny bear' } });
+}
+
+test('a new goods tag appears in lower case with its count', async ({ createMember, openApp }) => {
+  const store = await createStore(await createMember('owner'));
+  const page = await openApp({ member: await createMember('yuna'), path: `/s/${store.id}` });
+
+  await getButton(page, 'Add goods tag').click();
+  await getField(page, 'Goods name').fill('Tiny Bear');
+  await getButton(page, 'Add').click();
+
+  await expect(getButton(page, 'tiny bear, 1, seen just now')).toBeVisible();
+});
+
+test('the inbox leads a watcher to the store where the goods were seen', async ({
   createMember,
   openApp,
 }) => {
+  const owner = await createMember('owner');
+  const store = await createStore(owner);
+  const page = await openApp({ member: await createMember('watcher') });
+  await openTab(page, 'Me');
+  await clickButtons(page, 'Watched goods', 'Watch goods');
+  await getField(page, 'Goods name').fill('tiny bear');
+  await clickButtons(page, 'Watch', 'Back');
+  await openTab(page, 'Feed');
+
+  await addBearTag(owner, store);
+  await getButton(page, 'Inbox, 1 unread').click();
+  await page.getByRole('link', { name: '‘tiny bear’ was seen at Orbit Capsules' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Orbit Capsules' })).toBeVisible();
+});
+
+test('goods reported as sold out read so on the map', async ({ createMember, openApp }) => {
+  const member = await createMember('yuna');
   const store = await createStore(await createMember('owner'));
-  const watcherPage = await openApp({ member: await createMember('watcher') });
-  await openTab(watcherPage, 'Me');
-  await clickButtons(watcherPage, 'Watched goods', 'Watch goods');
-  await getField(watcherPage, 'Goods name').fill('tiny bear');
-  await clickButtons(watcherPage, 'Watch', 'Back');
-  await openTab(watcherPage, 'Feed');
+  await addBearTag(member, store);
+  const page = await openApp({ member, path: `/s/${store.id}` });
 
-  const taggerPage = await openApp({
-    member: await createMember('tagger'),
-    path: `/s/${store.id}`,
-  });
-  await getButton(taggerPage, 'Add goods tag').click();
-  await getField(taggerPage, 'Goods name').fill('Tiny Bear');
-  await getButton(taggerPage, 'Add').click();
+  await clickButtons(page, 'tiny bear, 1, seen just now', 'Sold out');
+  await clickButtons(page, 'tiny bear, 1, sold out', 'Find nearby');
 
-  await getButton(watcherPage, 'Inbox, 1 unread').click();
-  await watcherPage.getByRole('link', { name: '‘tiny bear’ was seen at Orbit Capsules' }).click();
-  await expect(getButton(watcherPage, 'tiny bear, 1, seen just now')).toBeVisible();
-
-  await clickButtons(taggerPage, 'tiny bear, 1, seen just now', 'Sold out');
-
-  await clickButtons(watcherPage, 'tiny bear, 1, sold out', 'Find nearby');
-  await expect(getButton(watcherPage, /^Orbit Capsules, tiny bear sold out/)).toBeVisible();
+  await expect(getButton(page, /^Orbit Capsules, tiny bear sold out/)).toBeVisible();
 });
 
 test('the nearest store with given goods is four taps and one word away', async ({
@@ -45,8 +62,7 @@ test('the nearest store with given goods is four taps and one word away', async 
     { name: 'Far', lat: 37.562 },
     { name: 'Near', lat: 37.558 },
   ]) {
-    const { id } = await createStore(owner, overrides);
-    await addGoodsTag({ client: owner.client, path: { id }, body: { label: 'tiny bear' } });
+    await addBearTag(owner, await createStore(owner, overrides));
   }
   const page = await openApp();
 
