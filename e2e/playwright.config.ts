@@ -17,6 +17,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'scenes' },
+    { name: 'screenshots', testDir: 'scenes', timeout: 180_000 },
   ],
 });

@@ -1,7 +1,6 @@
 import { type Session, signIn } from '@degul/api-client';
 import { expect, type Page, test as base } from '@playwright/test';
 
-import { startApiServer } from '../support/apiServer';
 import { createDevice } from '../support/device';
 import { emulatePhone, type Phone } from './phones';
 import type { Scene, Step } from './scene';
@@ -11,33 +10,20 @@ interface Fixtures {
   openScene: (scene: Scene, phone: Phone, stateRoute?: Step) => Promise<Page>;
 }
 
-interface WorkerFixtures {
-  /** A server with the sample community. */
-  seededApiUrl: string;
-}
-
 async function createSession(baseURL: string, token: string): Promise<Session> {
   return (await signIn({ baseURL, path: { provider: 'regionalA' }, body: { token } })).data;
 }
 
-export const test = base.extend<Fixtures, WorkerFixtures>({
-  seededApiUrl: [
-    async ({}, use) => {
-      const server = await startApiServer(true);
-      await use(server.url);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-
-  async openScene({ browser, seededApiUrl }, use) {
+export const test = base.extend<Fixtures>({
+  async openScene({ browser }, use) {
+    const apiUrl = process.env.E2E_SEEDED_API_URL ?? '';
     const pages: Page[] = [];
     const consoleErrorLists: string[][] = [];
 
     await use(async (scene, phone, stateRoute) => {
       const { login = 'collector', path = '/', routes = [] } = scene;
-      const session = login ? await createSession(seededApiUrl, login) : undefined;
-      const { page, consoleErrors } = await createDevice(browser, seededApiUrl, session);
+      const session = login ? await createSession(apiUrl, login) : undefined;
+      const { page, consoleErrors } = await createDevice(browser, apiUrl, session);
       pages.push(page);
       consoleErrorLists.push(scene.logsErrors ? [] : consoleErrors);
 
@@ -48,10 +34,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await stateRoute?.(page);
 
       await page.goto(path);
+      await page.getByRole('button').first().waitFor();
       for (const runStep of scene.steps) {
         await runStep(page);
       }
-      await page.getByRole('button').first().waitFor();
       return page;
     });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { enlargeFonts } from './fonts';
-import { emulatePhone, type Phone } from './phones';
+import { isCurrentPhone, type Phone, switchPhone } from './phones';
 import type { Scene } from './scene';
 import { waitUntilStable } from './waits';
 
@@ -9,6 +9,13 @@ interface CaptureTarget {
   language: string;
   scene: Scene;
   phones: Phone[];
+}
+
+function listCurrentPhoneFirst(page: Page, phones: Phone[]): Phone[] {
+  return [
+    ...phones.filter((phone) => isCurrentPhone(page, phone)),
+    ...phones.filter((phone) => !isCurrentPhone(page, phone)),
+  ];
 }
 
 async function captureThemes(
@@ -39,15 +46,15 @@ export async function captureState(
   target: CaptureTarget,
   state: string,
 ): Promise<void> {
-  for (const phone of target.phones) {
-    await emulatePhone(page, phone);
+  for (const phone of listCurrentPhoneFirst(page, target.phones)) {
+    await switchPhone(page, phone);
     await captureThemes(page, target, state);
   }
 }
 
 export async function captureLargeFont(page: Page, target: CaptureTarget): Promise<void> {
-  for (const phone of target.phones) {
-    await emulatePhone(page, phone);
+  for (const phone of listCurrentPhoneFirst(page, target.phones)) {
+    await switchPhone(page, phone);
     await waitUntilStable(page);
     const restoreFonts = await enlargeFonts(page);
     await captureThemes(page, target, 'large-font');

@@ -1,6 +1,6 @@
-import { failRequests, overrideItemFields, stallRequests } from '../routes';
+import { overrideItemFields, stallRequests } from '../routes';
 import type { Scene, Translations } from '../scene';
-import { dispatchPress, matchPrefix, pressButton, waitForElement } from '../steps';
+import { matchPrefix, pressButton, waitForElement } from '../steps';
 
 export function listFeedScenes(text: Translations): Scene[] {
   return [
@@ -16,13 +16,6 @@ export function listFeedScenes(text: Translations): Scene[] {
       name: 'feed-short-nickname',
       routes: [overrideItemFields(/^\/posts$/, { author: { id: 'short', nickname: 'jo' } })],
       steps: [],
-      hasFixedText: true,
-    },
-    {
-      name: 'retry-toast',
-      routes: [failRequests(/\/like$/, 500)],
-      steps: [],
-      repeatedStep: dispatchPress(/like|좋아요/i),
       hasFixedText: true,
     },
     {

@@ -30,6 +30,13 @@ export function listPostScenes(text: Translations): Scene[] {
       dataPath: /^\/posts\/[^/]+$/,
       hasFixedText: true,
     },
+    {
+      name: 'retry-toast',
+      routes: [failRequests(/\/like$/, 500)],
+      steps: [...post, waitForElement('textbox')],
+      repeatedStep: dispatchPress(/like|좋아요/i),
+      hasFixedText: true,
+    },
     { name: 'post-reply', steps: [...post, pressButton(text.comments.reply)] },
     { name: 'post-menu', steps: [pressButton(text.post.options)] },
     { name: 'own-post-menu', steps: ownPostMenu, hasFixedText: true },
