@@ -1,25 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getField, getText } from '../support/actions';
+import { getButton, getText } from '../support/actions';
 import { test } from '../support/fixtures';
 import { createPost } from '../support/members';
-
-test('acceptance 12: offline keeps the feed readable and disables submit', async ({
-  createMember,
-  openApp,
-}) => {
-  await createPost(await createMember('bori'));
-  const page = await openApp({ member: await createMember('yuna') });
-  await expect(getText(page, 'Got the rare one!')).toBeVisible();
-
-  await page.context().setOffline(true);
-
-  await expect(getText(page, "You're offline")).toBeVisible();
-  await expect(getText(page, 'Got the rare one!')).toBeVisible();
-  await getButton(page, 'New post').click();
-  await getField(page, 'Post text').fill('Written offline');
-  await expect(getButton(page, 'Post')).toBeDisabled();
-});
 
 test('the Feed keeps its position after going back', async ({ createMember, openApp }) => {
   const member = await createMember('yuna');

@@ -9,6 +9,7 @@ export function confirmDiscard(onConfirm: () => void): void {
     title: t('discard.title'),
     message: t('discard.message'),
     confirmLabel: t('discard.confirm'),
+    worksOffline: true,
     onConfirm,
   });
 }

@@ -43,7 +43,7 @@ export function FeedScreen({
       <TabHeader
         title={t('common.appName')}
         leading={<Logo size={34} />}
-        offlineHint={t('feed.offlineHint')}
+        offlineHint={postsQuery.items?.length ? t('feed.offlineHint') : undefined}
         action={
           member ? (
             <InboxButton userId={member.id} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useIsOnline } from '../../lib/useIsOnline';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
+import { OfflineText } from '../OfflineText';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from './Sheet';
 import { closeSheet } from './sheetState';
@@ -35,6 +36,7 @@ export function MenuSheet({ title, items, children }: MenuSheetProps): ReactNode
   return (
     <Sheet title={title}>
       {children}
+      {items.some((item) => !item.worksOffline) && <OfflineText />}
       <RowGroup>
         {items.map((item) => (
           <ListRow
@@ -43,6 +45,7 @@ export function MenuSheet({ title, items, children }: MenuSheetProps): ReactNode
             icon={item.icon}
             tone={item.isDestructive ? 'danger' : 'primary'}
             trailingIcon={item.isSelected ? 'checkmark' : null}
+            aria-selected={item.isSelected}
             disabled={!isOnline && !item.worksOffline}
             onPress={() => handlePress(item)}
           />

@@ -5,6 +5,8 @@ export interface DialogOptions {
   title: string;
   message: string;
   confirmLabel: string;
+  /** The confirm button is disabled while offline unless it sends no write. */
+  worksOffline?: boolean;
   onConfirm: () => void;
 }
 

@@ -25,6 +25,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
       title: t('me.signOutTitle'),
       message: t('me.signOutMessage'),
       confirmLabel: t('me.signOut'),
+      worksOffline: true,
       onConfirm: () => signOut(services),
     });
   }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSignInMutation } from '../../api/account';
 import { getErrorMessage, getProblem } from '../../api/errors';
 import { ErrorText } from '../../components/ErrorText';
+import { OfflineText } from '../../components/OfflineText';
 import { useIsOnline } from '../../lib/useIsOnline';
 import { useProviderBrands } from './brands';
 import { ProviderButton } from './ProviderButton';
@@ -21,7 +22,7 @@ export function ProviderButtons({ onSignedIn }: { onSignedIn: (user: User) => vo
 
   return (
     <View style={styles.buttons}>
-      {!isOnline && <ErrorText message={t('states.offline')} />}
+      <OfflineText />
       {signIn.isError && (
         <ErrorText
           message={

@@ -1,9 +1,9 @@
-import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
+import { OfflineText } from '../../components/OfflineText';
 import { Sheet } from '../../components/overlays/Sheet';
 import { closeSheet } from '../../components/overlays/sheetState';
 import { confirmDiscard } from '../../components/useDiscardPrompt';
@@ -37,7 +37,7 @@ export function FormSheet({
       }
     >
       {children}
-      {!isOnline && <ErrorText message={t('states.offline')} />}
+      <OfflineText />
       {submission.error && <ErrorText message={getErrorMessage(submission.error)} />}
       <Button
         label={submitLabel}
