@@ -10,6 +10,7 @@ export const sizes = {
   searchBox: 48,
   textField: 52,
   row: 56,
+  thumbnail: 72,
   header: 62,
   tabBar: 64,
   floatingButton: 56,

@@ -12,10 +12,12 @@ interface BannerProps {
   icon: IconName;
   text: string;
   hint?: string;
+  /** Names what a press on the banner does. */
+  actionLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, text, hint, style }: BannerProps): ReactNode {
+export function Banner({ icon, text, hint, actionLabel, style }: BannerProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(text);
 
@@ -29,6 +31,11 @@ export function Banner({ icon, text, hint, style }: BannerProps): ReactNode {
         {hint !== undefined && (
           <AppText variant="caption" color="accentText">
             {hint}
+          </AppText>
+        )}
+        {actionLabel !== undefined && (
+          <AppText variant="caption" weight="bold" color="accentText" style={styles.action}>
+            {actionLabel}
           </AppText>
         )}
       </Row>
@@ -45,4 +52,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentTint,
   },
   texts: { flex: 1 },
+  action: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,4 @@
-import { spacing } from '@degul/theme';
+import { sizes, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +14,9 @@ interface MoreButtonProps {
   variant?: 'plain' | 'outline';
 }
 
+/** The width that the `plain` variant takes in the layout. Its touch target overflows that width. */
+export const moreButtonLayoutWidth = sizes.touchTarget - 2 * spacing.sm;
+
 export function MoreButton({ label, getItems, variant = 'plain' }: MoreButtonProps): ReactNode {
   return (
     <IconButton
@@ -27,5 +30,5 @@ export function MoreButton({ label, getItems, variant = 'plain' }: MoreButtonPro
 }
 
 const styles = StyleSheet.create({
-  corner: { alignSelf: 'flex-start', margin: -spacing.sm },
+  corner: { alignSelf: 'flex-start', marginHorizontal: -spacing.sm, marginVertical: -spacing.md },
 });

@@ -11,7 +11,11 @@ export function OutdatedBanner({ onRetry }: { onRetry: () => void }): ReactNode 
   return (
     <ListHeader>
       <Touchable label={`${t('states.outdated')}, ${t('common.retry')}`} onPress={onRetry}>
-        <Banner icon="alert-circle-outline" text={t('states.outdated')} hint={t('common.retry')} />
+        <Banner
+          icon="alert-circle-outline"
+          text={t('states.outdated')}
+          actionLabel={t('common.retry')}
+        />
       </Touchable>
     </ListHeader>
   );

@@ -1,4 +1,4 @@
-import { spacing } from '@degul/theme';
+import { sizes, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ export function SkeletonRow({
       {leading === 'avatar' ? (
         <SkeletonBlock width={44} height={44} />
       ) : (
-        <SkeletonBlock width={72} height={72} radius="md" />
+        <SkeletonBlock width={sizes.thumbnail} height={sizes.thumbnail} radius="md" />
       )}
       <View style={styles.lines}>
         <SkeletonBlock width="42%" />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlockedMembersQuery } from '../api/blocks';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
@@ -38,6 +39,7 @@ export function BlockedMembersScreen(): ReactNode {
             />
           </Card>
         )}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState title={t('blocks.emptyTitle')} message={t('blocks.emptyMessage')} />
         }

@@ -1,7 +1,8 @@
+import { spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -12,7 +13,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 
   return (
     <Screen>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           title={t('crash.title')}
           message={t('crash.message')}
@@ -22,3 +23,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { markReadUntil, useNotificationsQuery } from '../api/notifications';
 import { Button } from '../components/Button';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
@@ -50,6 +51,7 @@ export function InboxScreen(): ReactNode {
             isUnread={markedIds.includes(notification.id)}
           />
         )}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             title={t('inbox.emptyTitle')}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { isNotFoundError } from '../api/errors';
 import { countView, usePostChannel, usePostQuery } from '../api/posts';
 import { useMember } from '../auth/session';
-import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { Icon } from '../components/Icon';
 import { QueryFallback } from '../components/QueryFallback';
 import { RemovedState } from '../components/RemovedState';
 import { Screen } from '../components/Screen';
@@ -43,11 +44,9 @@ export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }
   }
 
   const reportButton = post && post.authorId !== memberId && (
-    <Button
-      isCompact
-      variant="outline"
-      icon="flag-outline"
-      label={t('moderation.report')}
+    <Chip
+      icon={<Icon name="flag-outline" size={16} color="textSecondary" />}
+      text={t('moderation.report')}
       disabled={!isOnline}
       onPress={() => startReport({ targetType: 'post', targetId: postId })}
     />

@@ -7,6 +7,7 @@ import { isNotFoundError } from '../api/errors';
 import { useProfileQuery } from '../api/profiles';
 import { useMember } from '../auth/session';
 import { Button } from '../components/Button';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { MoreButton } from '../components/MoreButton';
 import type { MenuItem } from '../components/overlays/MenuSheet';
@@ -69,7 +70,7 @@ export function ProfileScreen({
       <StackHeader title={t('profile.title')} action={menuButton} />
       {!profile && (
         <ScrollContent>
-          <QueryFallback query={profileQuery} />
+          <QueryFallback query={profileQuery} skeleton={<CardListSkeleton />} />
         </ScrollContent>
       )}
       {profile?.isBlocked === true && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useReportGroupsQuery } from '../api/moderation';
 import { Badge } from '../components/Badge';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { ListHeader } from '../components/ListHeader';
 import { PagedList } from '../components/PagedList';
@@ -43,6 +44,7 @@ export function ReportsScreen(): ReactNode {
         key={selectedState}
         query={groupsQuery}
         renderItem={(group) => <ReportGroupCard group={group} />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             title={t('reports.emptyTitle')}

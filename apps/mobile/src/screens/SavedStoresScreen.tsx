@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useSavedStoresQuery } from '../api/savedStores';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
 import { useDeviceCoordinate } from '../features/map/locationState';
-import { StoreListSkeleton } from '../features/stores/StoreListSkeleton';
 import { StoreRow } from '../features/stores/StoreRow';
 import { getDistanceMeters } from '../lib/geo';
 
@@ -37,7 +37,7 @@ export function SavedStoresScreen(): ReactNode {
             <StoreRow store={store} distanceMeters={origin && getDistanceMeters(origin, store)} />
           </Card>
         )}
-        skeleton={<StoreListSkeleton />}
+        skeleton={<CardListSkeleton leading="thumbnail" />}
         emptyState={
           <EmptyState
             title={t('savedStores.emptyTitle')}

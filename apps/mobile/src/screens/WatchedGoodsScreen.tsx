@@ -7,6 +7,7 @@ import { useWatchesQuery, watchGoods } from '../api/watches';
 import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { ListRow } from '../components/ListRow';
@@ -60,6 +61,7 @@ export function WatchedGoodsScreen(): ReactNode {
             />
           </Card>
         )}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState title={t('watches.emptyTitle')} message={t('watches.emptyMessage')} />
         }

@@ -1,5 +1,5 @@
 import type { Comment } from '@degul/api-client';
-import { radii, sizes, spacing } from '@degul/theme';
+import { radii, sizes } from '@degul/theme';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
@@ -143,7 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: 120,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingTop: 10,
     paddingBottom: 10,
     borderRadius: radii.lg,

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../api/errors';
 import { AppTextInput } from '../../components/AppTextInput';
@@ -34,6 +35,13 @@ interface PostEditorProps {
   onSubmit: (imageUrls: string[]) => Promise<void>;
 }
 
+const imageColumnCount = 3;
+
+function getImageTileSize(screenWidth: number): number {
+  const gapsWidth = 2 * spacing.gutter + (imageColumnCount - 1) * spacing.sm;
+  return Math.floor((screenWidth - gapsWidth) / imageColumnCount);
+}
+
 export function PostEditor({
   title,
   submitLabel,
@@ -46,6 +54,7 @@ export function PostEditor({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const navigation = useNavigation();
+  const frame = useSafeAreaFrame();
   const uploads = useImageUploads();
   const submission = useMutation({
     mutationFn: () => uploads.submitWithUrls(content.images, onSubmit),
@@ -100,6 +109,7 @@ export function PostEditor({
               key={index}
               image={image}
               index={index}
+              size={getImageTileSize(frame.width)}
               status={uploads.getStatus(image)}
               onRemove={() =>
                 !isLocked && onChange({ images: images.filter((other) => other !== image) })

@@ -1,18 +1,19 @@
-import { durationsMs, sizes, spacing } from '@degul/theme';
+import { durationsMs, sizes } from '@degul/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { useDebounce } from 'use-debounce';
 import * as z from 'zod/mini';
 
 import { useGoodsSuggestionsQuery } from '../../api/goods';
+import { Carousel } from '../../components/Carousel';
 import { Chip } from '../../components/Chip';
 import { FormTextField } from '../../components/FormTextField';
 import { closeSheetWithToast } from '../../components/overlays/sheetState';
+import { Row } from '../../components/Row';
 import { createTextSchema } from '../../i18n/textSchema';
 import { useIsOnline } from '../../lib/useIsOnline';
 import { FormSheet } from '../writes/FormSheet';
@@ -67,27 +68,24 @@ export function GoodsLabelSheet({
         autoCapitalize="none"
         onSubmitEditing={() => isOnline && !submission.isPending && void handleSubmit()}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.suggestions}
-      >
-        {suggestionsQuery.data?.map(({ label }) => (
-          <Chip
-            key={label}
-            icon="pricetag-outline"
-            text={label}
-            onPress={() =>
-              form.setValue('label', label, { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        ))}
-      </ScrollView>
+      <Carousel>
+        <Row style={styles.suggestions}>
+          {suggestionsQuery.data?.map(({ label }) => (
+            <Chip
+              key={label}
+              icon="pricetag-outline"
+              text={label}
+              onPress={() =>
+                form.setValue('label', label, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          ))}
+        </Row>
+      </Carousel>
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestions: { alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
+  suggestions: { minHeight: sizes.touchTarget },
 });

@@ -10,9 +10,11 @@ import { formatNextChange } from './formatHours';
 export function OpenStateText({
   openState,
   variant = 'caption',
+  numberOfLines,
 }: {
   openState: OpenState;
   variant?: 'body' | 'caption';
+  numberOfLines?: number;
 }): ReactNode {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
@@ -26,7 +28,7 @@ export function OpenStateText({
     );
   }
   return (
-    <AppText variant={variant} color="textSecondary">
+    <AppText variant={variant} color="textSecondary" numberOfLines={numberOfLines}>
       <AppText variant={variant} weight="bold" color={isOpen ? 'primaryText' : 'dangerText'}>
         {t(isOpen ? 'hours.open' : 'hours.closed')}
       </AppText>

@@ -40,7 +40,7 @@ export function LocationBanner({ onRetry }: { onRetry: () => void }): ReactNode 
       <Banner
         icon="navigate-circle-outline"
         text={text}
-        hint={t(canRetry ? 'common.retry' : 'map.openSettings')}
+        actionLabel={t(canRetry ? 'common.retry' : 'map.openSettings')}
       />
     </Touchable>
   );

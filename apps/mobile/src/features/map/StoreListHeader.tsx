@@ -53,8 +53,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
 });

@@ -17,6 +17,7 @@ import { type Coordinate, getDistanceMeters } from '../../lib/geo';
 import { useBackButton } from '../../lib/useBackButton';
 import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { StoreRow } from '../stores/StoreRow';
+import { StoreRowDivider } from '../stores/StoreRowDivider';
 import { NearestStores } from './NearestStores';
 import { StoreListHeader } from './StoreListHeader';
 
@@ -76,6 +77,7 @@ export function StoreListSheet({
         data={rows}
         keyExtractor={(row) => row.store.id}
         renderItem={({ item }) => <StoreRow {...item} />}
+        ItemSeparatorComponent={StoreRowDivider}
         ListEmptyComponent={
           area ? (
             emptyState
@@ -90,5 +92,5 @@ export function StoreListSheet({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 16, paddingHorizontal: spacing.gutter },
+  list: { paddingHorizontal: spacing.gutter },
 });

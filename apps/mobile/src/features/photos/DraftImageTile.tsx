@@ -16,17 +16,17 @@ import type { UploadStatus } from './useImageUploads';
 interface DraftImageTileProps {
   image: DraftImage;
   index: number;
+  size: number;
   status: UploadStatus;
   onRemove: () => void;
   /** Drawn between the image and the remove button. */
   children?: ReactNode;
 }
 
-export const draftImageTileSize = 112;
-
 export function DraftImageTile({
   image,
   index,
+  size,
   status,
   onRemove,
   children,
@@ -36,7 +36,7 @@ export function DraftImageTile({
   const { imageFiles } = useServices();
 
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { width: size, height: size }]}>
       <Photo uri={getDraftImageUri(image, imageFiles)} style={StyleSheet.absoluteFill} />
       {status === 'failed' && (
         <View style={styles.status}>
@@ -48,7 +48,7 @@ export function DraftImageTile({
       )}
       {typeof status === 'number' && (
         <View style={styles.status}>
-          <ProgressRing fraction={status} color="textOnScrim" size={32} />
+          <ProgressRing fraction={status} color="textOnScrim" />
           <AppText variant="small" color="textOnScrim" align="center">
             {t('photos.uploading', { percent: Math.round(status * 100) })}
           </AppText>
@@ -70,8 +70,6 @@ export function DraftImageTile({
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    width: draftImageTileSize,
-    height: draftImageTileSize,
     borderRadius: radii.md,
     overflow: 'hidden',
   },

@@ -1,5 +1,5 @@
 import type { Author, StoreReference } from '@degul/api-client';
-import { sizes, textStyles } from '@degul/theme';
+import { sizes, spacing, textStyles } from '@degul/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { moreButtonLayoutWidth } from '../../components/MoreButton';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 
@@ -20,7 +21,7 @@ interface BylineProps {
   badges?: ReactNode;
   age?: ReactNode;
   menu: ReactNode;
-  /** Shown below the name. */
+  /** Shown below the name and the menu button. */
   children?: ReactNode;
 }
 
@@ -84,7 +85,7 @@ export function Byline({
             {age}
           </Row>
         </Row>
-        {children}
+        {children !== undefined && <View style={styles.body}>{children}</View>}
       </View>
       {menu}
     </Row>
@@ -97,5 +98,6 @@ const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: 2 },
   // The touch target extends under the suffix, so that a short name leaves no gap.
   name: { flexShrink: 1, paddingRight: nameTargetOverflow, marginRight: -nameTargetOverflow },
+  body: { gap: 2, marginRight: -(spacing.md + moreButtonLayoutWidth) },
   suffix: { flexShrink: 1, pointerEvents: 'none' },
 });

@@ -12,6 +12,7 @@ import { useMember } from '../../auth/session';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { ListHeader } from '../../components/ListHeader';
 import { PagedList } from '../../components/PagedList';
@@ -101,7 +102,7 @@ export function ProfileContent({
       header={header}
       getItemType={() => selectedTab}
       renderItem={renderProfileItem}
-      skeleton={selectedTab === 'posts' ? <PostListSkeleton /> : undefined}
+      skeleton={selectedTab === 'posts' ? <PostListSkeleton /> : <CardListSkeleton />}
       emptyState={
         <EmptyState
           icon="file-tray-outline"

@@ -2,11 +2,11 @@ import type { PostSort } from '@degul/api-client';
 import type { ReactNode } from 'react';
 
 import { usePostSearchQuery } from '../../api/search';
+import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { ListHeader } from '../../components/ListHeader';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
 import { tabBarClearance } from '../../components/tabBarMetrics';
-import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { LimitedBanner } from './LimitedBanner';
 import { NoMatches } from './NoMatches';
 import { PostRow } from './PostRow';
@@ -29,7 +29,7 @@ export function PostResults({ term, sort }: { term: string; sort: PostSort }): R
           <PostRow post={post} searchTerm={term} />
         </RowGroup>
       )}
-      skeleton={<StoreListSkeleton />}
+      skeleton={<CardListSkeleton leading="thumbnail" />}
       emptyState={<NoMatches term={term} />}
       bottomClearance={tabBarClearance}
     />

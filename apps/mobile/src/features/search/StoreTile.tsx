@@ -35,7 +35,7 @@ export function StoreTile({ store }: { store: StoreSummary }): ReactNode {
           <CategoryIcon isOnFill category={category} />
         </View>
         <View style={styles.texts}>
-          <AppText weight="bold" numberOfLines={1}>
+          <AppText weight="bold" numberOfLines={2}>
             {store.name}
           </AppText>
           <Row gap="xs">

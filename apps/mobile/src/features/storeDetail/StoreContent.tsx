@@ -9,11 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePostsQuery } from '../../api/posts';
 import { useStoreReviewsQuery } from '../../api/reviews';
 import { Button } from '../../components/Button';
+import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListHeader } from '../../components/ListHeader';
 import { PagedList } from '../../components/PagedList';
 import { TabStrip } from '../../components/TabStrip';
+import { useIsNarrowScreen } from '../../lib/useIsNarrowScreen';
 import { PostCard } from '../posts/PostCard';
 import { PostListSkeleton } from '../posts/PostListSkeleton';
 import { RatingSummary } from '../reviews/RatingSummary';
@@ -40,6 +42,7 @@ export function StoreContent({ store, newPost, onRefresh }: StoreContentProps): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
   const saveAction = useSaveAction(store);
   const [selectedTab, setSelectedTab] = useState<StoreTab>('reviews');
@@ -137,7 +140,7 @@ export function StoreContent({ store, newPost, onRefresh }: StoreContentProps): 
         renderItem={(item) =>
           'rating' in item ? <ReviewCard review={item} /> : <PostCard post={item} />
         }
-        skeleton={selectedTab === 'reviews' ? undefined : <PostListSkeleton />}
+        skeleton={selectedTab === 'reviews' ? <CardListSkeleton /> : <PostListSkeleton />}
         emptyState={
           <EmptyState
             icon="chatbubbles-outline"
@@ -154,7 +157,7 @@ export function StoreContent({ store, newPost, onRefresh }: StoreContentProps): 
         titleStore={isOverGallery ? undefined : store}
         actions={
           <>
-            {!isOverGallery && <IconButton {...saveAction} />}
+            {!isOverGallery && !isNarrow && <IconButton {...saveAction} />}
             <StoreMenuButton store={store} />
           </>
         }

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { useIsNarrowScreen } from '../../lib/useIsNarrowScreen';
 import { useIsOnline } from '../../lib/useIsOnline';
 import { createStyles } from '../../theme/createStyles';
 import { OpenStateText } from '../hours/OpenStateText';
@@ -26,6 +27,7 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
   const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
 
   return (
@@ -37,7 +39,7 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
           onPress={() => navigation.goBack()}
         />
         <View style={styles.title}>
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant={isNarrow ? 'body' : 'heading'} weight="bold" numberOfLines={1}>
             {titleStore?.name}
           </AppText>
           {titleStore && !isOnline && (
@@ -45,7 +47,9 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
               {t('states.offline')}
             </AppText>
           )}
-          {titleStore?.openState && isOnline && <OpenStateText openState={titleStore.openState} />}
+          {titleStore?.openState && isOnline && (
+            <OpenStateText openState={titleStore.openState} numberOfLines={1} />
+          )}
         </View>
         {actions}
       </Row>
@@ -56,7 +60,11 @@ export function StoreTopBar({ titleStore, actions, children }: StoreTopBarProps)
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
-  opaque: { backgroundColor: colors.surface, pointerEvents: 'auto' },
+  opaque: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 0 ${colors.border}`,
+    pointerEvents: 'auto',
+  },
   row: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
   title: { flex: 1, marginLeft: spacing.xs },
 }));

@@ -15,9 +15,11 @@ import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';
 import type { DraftImage } from '../photos/draftImage';
-import { DraftImageTile, draftImageTileSize } from '../photos/DraftImageTile';
+import { DraftImageTile } from '../photos/DraftImageTile';
 import type { ImageUploads } from '../photos/useImageUploads';
 import { type StoreFieldProps, storeLimits } from './storeSchema';
+
+const tileSize = 96;
 
 export function StoreImagesField({
   form,
@@ -90,6 +92,7 @@ export function StoreImagesField({
             key={index}
             image={image}
             index={index}
+            size={tileSize}
             status={uploads.getStatus(image)}
             onRemove={() => field.onChange(images.filter((other) => other !== image))}
           >
@@ -117,8 +120,8 @@ export function StoreImagesField({
 
 const useStyles = createStyles(({ colors }) => ({
   addTile: {
-    width: 84,
-    height: draftImageTileSize,
+    width: tileSize,
+    height: tileSize,
     alignItems: 'center',
     gap: spacing.xs,
     borderRadius: radii.md,

@@ -1,5 +1,5 @@
 import type { StoreSummary } from '@degul/api-client';
-import { radii, spacing } from '@degul/theme';
+import { radii, sizes, spacing } from '@degul/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -92,7 +92,7 @@ export const StoreRow = memo(function StoreRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  photo: { width: 72, height: 72, borderRadius: radii.md },
+  photo: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radii.md },
   details: { flex: 1, gap: spacing.xs },
   fixed: { flexShrink: 0 },
 });

@@ -24,7 +24,7 @@ export const storeForm = {
   address: 'Address',
   addressHint: 'Filled in from the pin',
   addressUnavailable: "Couldn't look it up. Please type it.",
-  similarTitle: 'A similar store is within 100 m',
+  similarTitle: 'A similar store is within 100\u00a0m',
   similarHint: "Check that it isn't the same one.",
   description: 'Description',
   tags: 'Tags',

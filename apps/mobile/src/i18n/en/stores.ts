@@ -45,14 +45,14 @@ export const map = {
   locationUnavailable: "Couldn't find your location.",
   locationApproximate: 'Your location is approximate',
   openSettings: 'Settings',
-  searchPlaceholder: 'Search a place or goods',
+  searchPlaceholder: 'Find a place or goods',
   openNow: 'Open now',
   nearestElsewhere: 'None here. The nearest that have it:',
   goodsNowhere: 'No store has this yet.',
 };
 
 export const search = {
-  storesPlaceholder: 'Search stores or goods',
+  storesPlaceholder: 'Find stores or goods',
   noMatches: 'No matches for ‘{{term}}’',
   noMatchesMessage: 'Check the spelling or try fewer words.',
   noStoresTitle: 'No stores yet',
@@ -64,7 +64,7 @@ export const search = {
   clearAll: 'Clear all',
   recentStores: 'Recently added stores',
   recentPosts: 'Recent posts',
-  trendingGoods: 'Most reported this week',
+  trendingGoods: 'Most spotted this week',
   limited: 'Limited results',
   limitedHint: 'Only matches at the start',
   sortBy: 'Sort by',
