@@ -59,6 +59,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
       }
     },
   });
+  const canSubmit = isOnline && !uploads.isPicking && !submission.isPending;
   const handleSubmit = form.handleSubmit(({ nickname }) => submission.mutate(nickname));
 
   async function handlePickAvatar(): Promise<void> {
@@ -75,7 +76,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
           <Button
             isCompact
             label={t('common.save')}
-            disabled={!isOnline || uploads.isPicking}
+            disabled={!canSubmit}
             isLoading={submission.isPending}
             onPress={() => void handleSubmit()}
           />
@@ -109,6 +110,8 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
           characterLimit={maxNicknameLength}
           autoCapitalize="none"
           autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={() => canSubmit && void handleSubmit()}
         />
       </ScrollContent>
     </Screen>

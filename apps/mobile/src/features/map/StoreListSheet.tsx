@@ -3,7 +3,7 @@ import { spacing } from '@degul/theme';
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { useBackButton } from '../../lib/useBackButton';
 import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { StoreRow } from '../stores/StoreRow';
 import { StoreRowDivider } from '../stores/StoreRowDivider';
+import { useSearchedPlace } from './locationState';
 import { NearestStores } from './NearestStores';
 import { StoreListHeader } from './StoreListHeader';
 
@@ -41,6 +42,8 @@ export function StoreListSheet({
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '78%'], [collapsedHeight]);
   useBackButton(useIsFocused() && isExpanded, () => sheetRef.current?.collapse());
+  // An expanded list would cover the place that the map moves to.
+  useEffect(() => useSearchedPlace.subscribe(() => sheetRef.current?.collapse()), []);
 
   // While offline, the previous area's stores would pass for those of the requested area.
   const area = areaQuery.isPaused && areaQuery.isPlaceholderData ? undefined : areaQuery.data;
