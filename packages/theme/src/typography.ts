@@ -7,6 +7,7 @@ export const fontFamilies = {
 export const textStyles = {
   display: { fontSize: 44, lineHeight: 50, fontFamily: fontFamilies.bold },
   title: { fontSize: 26, lineHeight: 32, fontFamily: fontFamilies.bold },
+  subtitle: { fontSize: 20, lineHeight: 26, fontFamily: fontFamilies.bold },
   heading: { fontSize: 17, lineHeight: 24, fontFamily: fontFamilies.bold },
   input: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.regular },
   body: { fontSize: 15, lineHeight: 22, fontFamily: fontFamilies.regular },

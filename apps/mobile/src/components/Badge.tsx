@@ -12,9 +12,16 @@ interface BadgeProps {
   tone?: ToneName | Tone;
   icon?: IconName | ReactElement;
   isSmall?: boolean;
+  numberOfLines?: number;
 }
 
-export function Badge({ text, tone = 'primary', icon, isSmall }: BadgeProps): ReactNode {
+export function Badge({
+  text,
+  tone = 'primary',
+  icon,
+  isSmall,
+  numberOfLines = 1,
+}: BadgeProps): ReactNode {
   const { tones } = useTheme();
   const { tint, text: color } = typeof tone === 'string' ? tones[tone] : tone;
 
@@ -24,7 +31,7 @@ export function Badge({ text, tone = 'primary', icon, isSmall }: BadgeProps): Re
       <AppText
         variant={isSmall ? 'small' : 'caption'}
         weight="semibold"
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={{ color }}
       >
         {text}
@@ -39,7 +46,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.badge,
     paddingHorizontal: 10,
-    borderRadius: radii.pill,
+    borderRadius: radii.md,
   },
   small: { minHeight: 22, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { EmptyCapsule } from './EmptyCapsule';
@@ -18,7 +19,13 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
+/** The height of an illustrated state together with the bars above and below it. */
+const illustratedScreenHeight = 600;
+
 export function EmptyState({ title, message, icon, isInline, action }: EmptyStateProps): ReactNode {
+  const frame = useSafeAreaFrame();
+  const paddingTop = Math.max(spacing.xl, (frame.height - illustratedScreenHeight) / 2);
+
   if (isInline) {
     return (
       <Row gap="md">
@@ -32,10 +39,10 @@ export function EmptyState({ title, message, icon, isInline, action }: EmptyStat
   }
 
   return (
-    <View style={[styles.container, !icon && styles.illustrated]}>
+    <View style={[styles.container, !icon && [styles.illustrated, { paddingTop }]]}>
       {icon ? <IconTile icon={icon} tone="neutral" size={48} /> : <EmptyCapsule />}
       <View style={styles.texts}>
-        <AppText variant="heading" align="center">
+        <AppText variant={icon ? 'heading' : 'subtitle'} align="center">
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">
@@ -54,7 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
   },
-  illustrated: { gap: spacing.lg, paddingTop: '14%' },
+  illustrated: { gap: spacing.lg },
   texts: { gap: spacing.xs, maxWidth: '100%' },
   inlineTexts: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { spacing } from '@degul/theme';
+import { sizes, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -25,5 +25,5 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  content: { paddingTop: sizes.header, paddingHorizontal: spacing.gutter },
 });

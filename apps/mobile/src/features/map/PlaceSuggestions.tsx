@@ -34,7 +34,7 @@ export function PlaceSuggestions({
   if (!placesQuery.data || placesQuery.isPaused) {
     return (
       <View style={styles.fallback}>
-        <QueryFallback query={placesQuery} />
+        <QueryFallback isInline query={placesQuery} />
       </View>
     );
   }

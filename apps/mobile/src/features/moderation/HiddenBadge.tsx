@@ -22,6 +22,7 @@ export function HiddenBadge({
       <Badge
         icon="eye-off"
         tone="danger"
+        numberOfLines={2}
         text={
           hiddenReason
             ? `${t('moderation.hidden')} · ${t(`reasons.${hiddenReason}`)}`

@@ -1,7 +1,8 @@
 import type { ReportGroup } from '@degul/api-client';
-import { radii, spacing } from '@degul/theme';
+import { radii, sizes, spacing } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -22,11 +23,14 @@ export function ReportedContent({ group }: { group: ReportGroup }): ReactNode {
 
   return (
     <Row align="flex-start" style={styles.content}>
-      {author && (
-        <ProfileLink author={author}>
-          <Avatar uri={author.avatarUrl} />
-        </ProfileLink>
-      )}
+      <View style={styles.pictures}>
+        {author && (
+          <ProfileLink author={author}>
+            <Avatar uri={author.avatarUrl} />
+          </ProfileLink>
+        )}
+        {thumbnailUrl !== undefined && <Photo uri={thumbnailUrl} style={styles.photo} />}
+      </View>
       <ContentLink
         postId={postId}
         storeId={storeId}
@@ -40,13 +44,13 @@ export function ReportedContent({ group }: { group: ReportGroup }): ReactNode {
           <AppText key={text}>{text.replace(`${heading}\n`, '')}</AppText>
         ))}
       </ContentLink>
-      {thumbnailUrl !== undefined && <Photo uri={thumbnailUrl} style={styles.photo} />}
     </Row>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   content: { padding: spacing.sm, borderRadius: radii.md, backgroundColor: colors.surfaceSubtle },
-  photo: { width: 56, height: 56, borderRadius: radii.sm },
+  pictures: { gap: spacing.sm },
+  photo: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.sm },
   texts: { flex: 1, gap: 2 },
 }));

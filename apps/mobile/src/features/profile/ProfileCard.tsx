@@ -21,19 +21,18 @@ export function ProfileCard({ author, subtitle, action, children }: ProfileCardP
 
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <Avatar uri={author.avatarUrl} size={isNarrow ? 52 : 72} />
-        <View style={styles.texts}>
-          <AppText variant="heading" style={!isNarrow && styles.nickname}>
-            {author.nickname}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
-        {!isNarrow && action}
+      <Row wrap rowGap={spacing.lg}>
+        <Row gap="md" style={styles.identity}>
+          <Avatar uri={author.avatarUrl} size={isNarrow ? 52 : 72} />
+          <View style={styles.texts}>
+            <AppText variant={isNarrow ? 'heading' : 'subtitle'}>{author.nickname}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          </View>
+        </Row>
+        {action !== undefined && <View style={styles.action}>{action}</View>}
       </Row>
-      {isNarrow && action}
       {children}
     </Card>
   );
@@ -41,6 +40,8 @@ export function ProfileCard({ author, subtitle, action, children }: ProfileCardP
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: spacing.lg },
-  texts: { flex: 1 },
-  nickname: { fontSize: 20, lineHeight: 26 },
+  // The action keeps its width beside the name, and fills the line if it wraps below.
+  identity: { flexGrow: 100, maxWidth: '100%' },
+  action: { flexGrow: 1 },
+  texts: { flexShrink: 1 },
 });
