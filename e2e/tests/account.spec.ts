@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { clickButtons, getButton, openTab } from '../support/actions';
+import { clickButtons, getButton, getField, getText, openTab } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('the posts of a deleted account read "Deleted user"', async ({ createMember, openApp }) => {
   const member = await createMember('yuna');
@@ -28,4 +28,15 @@ test('a count of one on Me has a singular label', async ({ createMember, openApp
     '0Stores',
     '0Reviews',
   ]);
+});
+
+test('Enter saves a new nickname', async ({ createMember, openApp }) => {
+  const page = await openApp({ member: await createMember('yuna') });
+  await openTab(page, 'Me');
+  await getButton(page, 'Edit profile').click();
+
+  await getField(page, 'Nickname').fill('yuna_spins');
+  await getField(page, 'Nickname').press('Enter');
+
+  await expect(getText(page, 'yuna_spins')).toBeVisible();
 });

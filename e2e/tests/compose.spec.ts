@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getField, openTab, pickPhotos } from '../support/actions';
+import { createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createStore } from '../support/members';
 
 test('acceptance 2: a first post tops the Feed and is listed by its store', async ({
   createMember,

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { getButton, getText } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('the Feed keeps its position after going back', async ({ createMember, openApp }) => {
   const member = await createMember('yuna');

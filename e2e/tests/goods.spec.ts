@@ -2,8 +2,8 @@ import { addGoodsTag } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getField, openTab } from '../support/actions';
+import { createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createStore } from '../support/members';
 
 function addBearTag({ client }, { id }) {
   return addGoodsTag({ client, path: { id }, body: { label: 'tiny bear' } });

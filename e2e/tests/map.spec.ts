@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { getButton, openTab } from '../support/actions';
+import { createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createStore } from '../support/members';
 
 const getPins = (page) => getButton(page, / pin$/);
 const getRows = (page) => getButton(page, /, [\d.]+ k?m$/);

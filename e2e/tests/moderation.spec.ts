@@ -2,8 +2,8 @@ import { applyModerationAction, blockUser } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getText, openTab } from '../support/actions';
+import { createPost, uploadPhoto } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost, uploadPhoto } from '../support/members';
 
 const emptyFeedText = 'No posts yet — be the first';
 

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getField, getText, openTab } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('acceptance 12: offline keeps the feed readable and disables submit', async ({
   createMember,

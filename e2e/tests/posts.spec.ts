@@ -2,8 +2,8 @@ import { createComment, setLike } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getField, getText } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('acceptance 3: like and unlike move the count from 3 to 4 and back', async ({
   createMember,

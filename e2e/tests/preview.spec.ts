@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { getButton } from '../support/actions';
+import { createStore, uploadPhoto } from '../support/content';
 import { test } from '../support/fixtures';
-import { createStore, uploadPhoto } from '../support/members';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 

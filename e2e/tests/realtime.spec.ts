@@ -2,8 +2,8 @@ import { addGoodsTag } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { getButton, getField, getText } from '../support/actions';
+import { createPost, createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost, createStore } from '../support/members';
 
 test('a like appears on another device without a refresh', async ({ createMember, openApp }) => {
   const path = `/p/${(await createPost(await createMember('bori'))).id}`;

@@ -2,8 +2,8 @@ import { createComment } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, openTab } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('acceptance 10: posts sort by comment count', async ({ createMember, openApp }) => {
   const member = await createMember('bori');

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { getButton, getField, getText } from '../support/actions';
+import { createPost } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost } from '../support/members';
 
 test('acceptance 1: Like opens the sign-in sheet for a visitor', async ({
   createMember,

@@ -9,8 +9,8 @@ import {
   openTab,
   pickPhotos,
 } from '../support/actions';
+import { createPost, createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createPost, createStore } from '../support/members';
 
 test('acceptance 8: a registered store opens and appears on the map and in Search', async ({
   createMember,

@@ -2,8 +2,8 @@ import { addGoodsTag } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getField, openTab } from '../support/actions';
+import { createStore } from '../support/content';
 import { test } from '../support/fixtures';
-import { createStore } from '../support/members';
 
 async function submitSearch(page, term) {
   await page.getByRole('searchbox').fill(term);
@@ -56,4 +56,16 @@ test('a tap on the map closes the suggestions and keeps the term', async ({ open
 
   await expect(suggestion).toBeHidden();
   await expect(page.getByRole('searchbox')).toHaveValue('부산 서면');
+});
+
+test('a selected place collapses the store list that covers the map', async ({ openApp }) => {
+  const page = await openApp();
+  await openTab(page, 'Map');
+  const listHeader = getButton(page, '0 stores in this area');
+  await listHeader.click();
+  await expect(listHeader).toHaveAttribute('aria-expanded', 'true');
+
+  await submitSearch(page, '부산 서면');
+
+  await expect(listHeader).toHaveAttribute('aria-expanded', 'false');
 });

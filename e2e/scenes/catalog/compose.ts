@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { pickPhotos } from '../../support/actions';
 import { failRequests, stallRequests } from '../routes';
 import type { Scene, Step, Translations } from '../scene';
@@ -14,11 +16,19 @@ export function listComposeScenes(text: Translations): Scene[] {
     (page) =>
       pickPhotos(page, photoCount, text.photos.add);
   const waitForPhoto = waitForElement('button', matchPrefix(text.photos.remove));
+  const waitForUploads: Step = (page) =>
+    expect(page.getByText(matchPrefix(text.photos.uploading))).toHaveCount(0);
 
   return [
     {
       name: 'compose',
-      steps: [...storeTagSheet, pressButton(/^Minty Marble/), addPhotos(3), waitForPhoto],
+      steps: [
+        ...storeTagSheet,
+        pressButton(/^Minty Marble/),
+        addPhotos(3),
+        waitForPhoto,
+        waitForUploads,
+      ],
     },
     { name: 'compose-blank', steps: compose, hasFixedText: true },
     {

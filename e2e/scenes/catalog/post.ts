@@ -1,5 +1,13 @@
+import { failRequests } from '../routes';
 import type { Scene, Step, Translations } from '../scene';
-import { fillField, matchPrefix, pressButton, scrollToElement } from '../steps';
+import {
+  dispatchPress,
+  fillField,
+  matchPrefix,
+  pressButton,
+  scrollToElement,
+  waitForElement,
+} from '../steps';
 import { buildNavigation } from './navigation';
 
 const unknownPostPath = '/p/00000000-0000-7000-8000-000000000000';
