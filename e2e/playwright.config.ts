@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 export default defineConfig({
-  globalSetup: './support/globalSetup.ts',
+  globalSetup: ['./support/globalSetup.ts', './scenes/globalSetup.ts'],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,

@@ -1,4 +1,4 @@
-import { overrideItemFields, stallRequests } from '../routes';
+import { failRequests, overrideItemFields } from '../routes';
 import type { Scene, Translations } from '../scene';
 import { matchPrefix, pressButton, waitForElement } from '../steps';
 
@@ -20,7 +20,7 @@ export function listFeedScenes(text: Translations): Scene[] {
     },
     {
       name: 'inbox',
-      routes: [stallRequests(/^\/notifications\/read$/)],
+      routes: [failRequests(/^\/notifications\/read$/)],
       steps: [pressButton(matchPrefix(text.inbox.title))],
       dataPath: /^\/notifications$/,
     },
