@@ -34,7 +34,7 @@ export function AppText({
       lineBreakStrategyIOS="hangul-word"
       style={[
         textStyles[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

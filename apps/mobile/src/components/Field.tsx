@@ -18,7 +18,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   return (
     <View style={styles.field}>
       <Row justify="space-between">
-        <AppText variant="caption" weight="bold">
+        <AppText variant="caption" weight="bold" style={styles.label}>
           {label}
         </AppText>
         <AppText variant="caption" color="textSecondary" align="right">
@@ -33,4 +33,5 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  label: { flexShrink: 0 },
 });
