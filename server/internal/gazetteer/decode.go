@@ -58,24 +58,29 @@ func decodeEntries(data []byte) ([]*entry, error) {
 		}
 		entries = append(entries, decoded)
 	}
+
+	// More is also false after a read error, so only the closing bracket proves that the data is complete.
+	if _, err := decoder.Token(); err != nil {
+		return nil, err
+	}
 	return entries, nil
 }
 
 func decodeEntry(source record) (*entry, error) {
 	names := slices.Compact(append([]string{source.EnglishName, source.KoreanName}, source.AlternateNames...))
 	keys := make([]string, len(names))
-	for i, name := range names {
-		keys[i] = buildSearchKey(name)
+	for index, name := range names {
+		keys[index] = buildSearchKey(name)
 	}
 
 	boundary := make(orb.MultiPolygon, len(source.Polygons))
-	for i, rings := range source.Polygons {
+	for index, rings := range source.Polygons {
 		for _, encodedRing := range rings {
 			ring, err := decodeRing(encodedRing)
 			if err != nil {
 				return nil, err
 			}
-			boundary[i] = append(boundary[i], ring)
+			boundary[index] = append(boundary[index], ring)
 		}
 	}
 
@@ -99,15 +104,15 @@ func decodeRing(encodedRing string) (orb.Ring, error) {
 	ring := make(orb.Ring, len(fields)/2)
 
 	var lng, lat int
-	for i := range ring {
-		lngDelta, lngErr := strconv.Atoi(fields[2*i])
-		latDelta, latErr := strconv.Atoi(fields[2*i+1])
+	for index := range ring {
+		lngDelta, lngErr := strconv.Atoi(fields[2*index])
+		latDelta, latErr := strconv.Atoi(fields[2*index+1])
 		if err := errors.Join(lngErr, latErr); err != nil {
 			return nil, err
 		}
 
 		lng, lat = lng+lngDelta, lat+latDelta
-		ring[i] = orb.Point{float64(lng) / unitsPerDegree, float64(lat) / unitsPerDegree}
+		ring[index] = orb.Point{float64(lng) / unitsPerDegree, float64(lat) / unitsPerDegree}
 	}
 	return ring, nil
 }

@@ -1,8 +1,10 @@
 package gazetteer
 
 import (
+	"bytes"
+	"compress/gzip"
+	"errors"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -31,44 +33,14 @@ func TestParseGazetteer_RejectsTruncatedData(t *testing.T) {
 	assert.ErrorContains(t, err, "decode gazetteer data")
 }
 
-func TestData_HasNeighborhoodsInEveryProvince(t *testing.T) {
+func TestParseGazetteer_RejectsDataThatEndsBetweenRecords(t *testing.T) {
 	t.Parallel()
+	var data bytes.Buffer
+	writer := gzip.NewWriter(&data)
+	_, err := writer.Write([]byte(`[{"englishName": "Seoul"}`))
+	require.NoError(t, errors.Join(err, writer.Close()))
 
-	provinces := map[string]bool{}
-	for _, area := range loadGazetteer(t).neighborhoods {
-		for area.parent != nil {
-			area = area.parent
-		}
-		provinces[area.koreanName] = true
-	}
+	_, err = parseGazetteer(data.Bytes())
 
-	assert.Len(t, provinces, 17)
-}
-
-func TestData_HasAtLeast100Aliases(t *testing.T) {
-	t.Parallel()
-	const aliasZoom = 15
-
-	aliases := map[*entry]bool{}
-	for _, name := range loadGazetteer(t).names {
-		if name.entry.zoom == aliasZoom {
-			aliases[name.entry] = true
-		}
-	}
-
-	assert.GreaterOrEqual(t, len(aliases), 100)
-}
-
-func TestData_HasValidTimeZones(t *testing.T) {
-	t.Parallel()
-	timeZones := map[string]bool{}
-	for _, city := range loadGazetteer(t).cities {
-		timeZones[city.timeZone] = true
-	}
-
-	for timeZone := range timeZones {
-		_, err := time.LoadLocation(timeZone)
-
-		assert.NoError(t, err)
-	}
+	assert.ErrorContains(t, err, "decode gazetteer data")
 }

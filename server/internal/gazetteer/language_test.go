@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestParseLanguage(t *testing.T) {
+func TestParseLanguage_SelectsBestSupportedLanguage(t *testing.T) {
 	t.Parallel()
 
 	for name, testCase := range map[string]struct {

@@ -17,14 +17,14 @@ func (n nameIndex) findMatches(queryKey string) []match {
 	var matches []match
 	for start := range queryKey {
 		leadingKey, remainder := queryKey[:start], queryKey[start:]
-		matches = append(matches, n.matchLastName(leadingKey, remainder)...)
+		matches = append(matches, n.matchNamePrefix(leadingKey, remainder)...)
 		matches = append(matches, n.matchQualifiedName(leadingKey, remainder)...)
 	}
 	return matches
 }
 
-// matchLastName finds the names that start with nameKey, in the regions of leadingKey.
-func (n nameIndex) matchLastName(leadingKey, nameKey string) []match {
+// matchNamePrefix finds the names that start with nameKey, in the regions of leadingKey.
+func (n nameIndex) matchNamePrefix(leadingKey, nameKey string) []match {
 	var matches []match
 	for _, name := range n.findByPrefix(nameKey) {
 		if matchesRegions(name.entry.parent, leadingKey, isEqual) {

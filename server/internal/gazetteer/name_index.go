@@ -26,18 +26,18 @@ func buildNameIndex(entries []*entry) nameIndex {
 		}
 	}
 
-	slices.SortFunc(index, func(a, b indexedName) int { return strings.Compare(a.key, b.key) })
+	slices.SortFunc(index, func(first, second indexedName) int { return strings.Compare(first.key, second.key) })
 	return index
 }
 
 // findByPrefix returns the names whose key starts with prefix.
 func (n nameIndex) findByPrefix(prefix string) nameIndex {
-	tail := n[sort.Search(len(n), func(i int) bool { return n[i].key >= prefix }):]
-	return tail[:sort.Search(len(tail), func(i int) bool { return !strings.HasPrefix(tail[i].key, prefix) })]
+	tail := n[sort.Search(len(n), func(index int) bool { return n[index].key >= prefix }):]
+	return tail[:sort.Search(len(tail), func(index int) bool { return !strings.HasPrefix(tail[index].key, prefix) })]
 }
 
 // findByKey returns the names whose key equals key.
 func (n nameIndex) findByKey(key string) nameIndex {
 	names := n.findByPrefix(key)
-	return names[:sort.Search(len(names), func(i int) bool { return names[i].key != key })]
+	return names[:sort.Search(len(names), func(index int) bool { return names[index].key != key })]
 }

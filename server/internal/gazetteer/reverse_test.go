@@ -73,7 +73,7 @@ func TestReverseGeocode_AssignsTsushimaToJapan(t *testing.T) {
 	assert.Equal(t, "Asia/Tokyo", actual.TimeZone)
 }
 
-func TestReverseGeocode_AnswersFarFromAnyCity(t *testing.T) {
+func TestReverseGeocode_ReturnsLocationFarFromAnyCity(t *testing.T) {
 	t.Parallel()
 
 	for _, point := range []orb.Point{{0, 0}, {0, 90}, {0, -90}, {180, 0}, {-180, 0}} {

@@ -16,7 +16,7 @@ const (
 	// maxQueryKeyLength exceeds the longest address and bounds the quadratic cost of findMatches.
 	maxQueryKeyLength = 120
 
-	// exactMatchBonus ranks a fully typed neighbourhood above a shopping area that only starts alike.
+	// exactMatchBonus ranks a fully typed neighbourhood above a shopping area that matches only by prefix.
 	exactMatchBonus = 30
 	// distancePenalty applies per tenfold distance. Across Korea it totals about 10, which orders
 	// places of equal prominence and does not rank a village above a shopping area of its name.
@@ -63,11 +63,11 @@ func (g *Gazetteer) SuggestPlaces(_ context.Context, query string, near *orb.Poi
 
 func rankMatches(matches []match, near *orb.Point) []rankedEntry {
 	ranking := make([]rankedEntry, len(matches))
-	for i, match := range matches {
-		ranking[i] = rankedEntry{entry: match.entry, score: match.computeScore(near)}
+	for index, match := range matches {
+		ranking[index] = rankedEntry{entry: match.entry, score: match.computeScore(near)}
 	}
 
-	slices.SortFunc(ranking, func(a, b rankedEntry) int { return cmp.Compare(b.score, a.score) })
+	slices.SortFunc(ranking, func(first, second rankedEntry) int { return cmp.Compare(second.score, first.score) })
 	return ranking
 }
 

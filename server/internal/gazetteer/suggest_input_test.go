@@ -10,7 +10,7 @@ import (
 func TestSuggestPlaces_IgnoresFormatting(t *testing.T) {
 	t.Parallel()
 
-	for name, testCase := range map[string]struct{ query, cleanQuery string }{
+	for name, testCase := range map[string]struct{ query, canonicalQuery string }{
 		"case":              {"hONGDAE", "Hongdae"},
 		"extra spaces":      {"  강남  역 ", "강남역"},
 		"missing space":     {"부산서면", "부산 서면"},
@@ -21,7 +21,7 @@ func TestSuggestPlaces_IgnoresFormatting(t *testing.T) {
 		"missing diacritic": {"Sao Paulo", "São Paulo"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			expected := suggestPlaces(t, testCase.cleanQuery, nil, English)
+			expected := suggestPlaces(t, testCase.canonicalQuery, nil, English)
 
 			actual := suggestPlaces(t, testCase.query, nil, English)
 
@@ -81,12 +81,12 @@ func TestSuggestPlaces_AcceptsUnfinishedSyllable(t *testing.T) {
 	})
 }
 
-// assertSameFirstPlace asserts that each query has the first suggestion of its clean query.
-func assertSameFirstPlace(t *testing.T, cleanQueriesByQuery map[string]string) {
+// assertSameFirstPlace asserts that each query has the first suggestion of its canonical query.
+func assertSameFirstPlace(t *testing.T, canonicalQueriesByQuery map[string]string) {
 	t.Helper()
-	for query, cleanQuery := range cleanQueriesByQuery {
+	for query, canonicalQuery := range canonicalQueriesByQuery {
 		t.Run(query, func(t *testing.T) {
-			expected := suggestFirstPlace(t, cleanQuery, &seoulCenter, Korean)
+			expected := suggestFirstPlace(t, canonicalQuery, &seoulCenter, Korean)
 
 			actual := suggestFirstPlace(t, query, &seoulCenter, Korean)
 

@@ -79,7 +79,7 @@ func TestSuggestPlaces_LocatesPlaceWithin750Meters(t *testing.T) {
 	}
 }
 
-func TestSuggestPlaces_AnswersInKorean(t *testing.T) {
+func TestSuggestPlaces_FormatsEnglishQueryResultInKorean(t *testing.T) {
 	t.Parallel()
 
 	actual := suggestFirstPlace(t, "Hongdae", nil, Korean)
@@ -127,7 +127,7 @@ func TestSuggestPlaces_OmitsNeighborhoodAtPositionOfAlias(t *testing.T) {
 	assert.Len(t, suggestPlaces(t, "이태원", nil, Korean), 1)
 }
 
-func TestSuggestPlaces_ReturnsNone(t *testing.T) {
+func TestSuggestPlaces_ReturnsEmptyListForUnmatchableQuery(t *testing.T) {
 	t.Parallel()
 
 	for name, query := range map[string]string{
