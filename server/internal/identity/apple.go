@@ -66,13 +66,13 @@ func (v *appleVerifier) RevokeLink(ctx context.Context, subject string, credenti
 	if err != nil {
 		return fmt.Errorf("sign Apple client secret: %w", err)
 	}
-	config := oauth2.Config{
+	oauthConfig := oauth2.Config{
 		ClientID:     v.bundleID,
 		ClientSecret: clientSecret,
 		Endpoint:     oauth2.Endpoint{TokenURL: appleTokenURL, AuthStyle: oauth2.AuthStyleInParams},
 	}
 
-	tokens, err := exchangeCode(ctx, v.client, config, credential.AuthorizationCode)
+	tokens, err := exchangeCode(ctx, v.client, oauthConfig, credential.AuthorizationCode)
 	if err != nil {
 		return err
 	}
@@ -83,7 +83,7 @@ func (v *appleVerifier) RevokeLink(ctx context.Context, subject string, credenti
 	if identity.Subject != subject {
 		return nil
 	}
-	return revokeToken(ctx, v.client, config, appleRevokeURL, tokens.refreshToken)
+	return revokeToken(ctx, v.client, oauthConfig, appleRevokeURL, tokens.refreshToken)
 }
 
 func (v *appleVerifier) signClientSecret() (string, error) {

@@ -48,7 +48,7 @@ func (v idTokenVerifier) verifyWithNonce(ctx context.Context, rawToken, expected
 		return accounts.Identity{}, err
 	}
 	if token.Nonce == "" || token.Nonce != expectedNonce {
-		return accounts.Identity{}, newRefusedError(errors.New("the nonce claim is missing or differs from nonce"))
+		return accounts.Identity{}, newRefusedError(errors.New("the nonce claim is missing or differs from expectedNonce"))
 	}
 
 	identity := v.buildIdentity(token)

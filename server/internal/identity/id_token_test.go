@@ -1,9 +1,11 @@
 package identity
 
 import (
+	"maps"
 	"testing"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -25,59 +27,26 @@ func TestVerifyCredential_ValidTokenIdentifiesMemberByIssuerAndSubject(t *testin
 	}
 }
 
-func TestVerifyCredential_WrongAudienceIsRefused(t *testing.T) {
+func TestVerifyCredential_InvalidClaimIsRefused(t *testing.T) {
 	t.Parallel()
-	for _, provider := range allProviders {
-		t.Run(provider.name, func(t *testing.T) {
-			fixture := newFixture(t, provider)
-			fixture.claims["aud"] = "another-app"
-
-			_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
-
-			assertErrorCode(t, "sign_in_refused", err)
-		})
+	invalidClaimsByName := map[string]jwt.MapClaims{
+		"wrong audience":  {"aud": "another-app"},
+		"wrong issuer":    {"iss": "https://issuer.test"},
+		"expired":         {"exp": getTestTime().Add(-time.Second).Unix()},
+		"missing subject": {"sub": nil},
 	}
-}
 
-func TestVerifyCredential_WrongIssuerIsRefused(t *testing.T) {
-	t.Parallel()
 	for _, provider := range allProviders {
-		t.Run(provider.name, func(t *testing.T) {
-			fixture := newFixture(t, provider)
-			fixture.claims["iss"] = "https://issuer.test"
+		for name, invalidClaims := range invalidClaimsByName {
+			t.Run(provider.name+" "+name, func(t *testing.T) {
+				fixture := newFixture(t, provider)
+				maps.Copy(fixture.claims, invalidClaims)
 
-			_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
+				_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
 
-			assertErrorCode(t, "sign_in_refused", err)
-		})
-	}
-}
-
-func TestVerifyCredential_ExpiredTokenIsRefused(t *testing.T) {
-	t.Parallel()
-	for _, provider := range allProviders {
-		t.Run(provider.name, func(t *testing.T) {
-			fixture := newFixture(t, provider)
-			fixture.claims["exp"] = getTestTime().Add(-time.Second).Unix()
-
-			_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
-
-			assertErrorCode(t, "sign_in_refused", err)
-		})
-	}
-}
-
-func TestVerifyCredential_MissingSubjectIsRefused(t *testing.T) {
-	t.Parallel()
-	for _, provider := range allProviders {
-		t.Run(provider.name, func(t *testing.T) {
-			fixture := newFixture(t, provider)
-			delete(fixture.claims, "sub")
-
-			_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
-
-			assertErrorCode(t, "sign_in_refused", err)
-		})
+				assertErrorCode(t, "sign_in_refused", err)
+			})
+		}
 	}
 }
 

@@ -58,12 +58,12 @@ func (v *kakaoVerifier) RevokeLink(ctx context.Context, subject string, _ *auth.
 }
 
 func isKakaoUserNotLinked(err error) bool {
-	response, ok := errors.AsType[*statusError](err)
+	statusErr, ok := errors.AsType[*statusError](err)
 	if !ok {
 		return false
 	}
 	var body struct {
 		Code int `json:"code"`
 	}
-	return json.Unmarshal(response.body, &body) == nil && body.Code == kakaoUserNotLinkedCode
+	return json.Unmarshal(statusErr.body, &body) == nil && body.Code == kakaoUserNotLinkedCode
 }

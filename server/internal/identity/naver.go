@@ -22,16 +22,16 @@ const (
 
 // naverVerifier completes the authorization code flow that the app starts. Credential.Token is the code.
 type naverVerifier struct {
-	idTokens idTokenVerifier
-	client   *http.Client
-	config   oauth2.Config
+	idTokens    idTokenVerifier
+	client      *http.Client
+	oauthConfig oauth2.Config
 }
 
 func newNaverVerifier(cfg Config, publicURL string, client *http.Client, now func() time.Time) *naverVerifier {
 	return &naverVerifier{
 		idTokens: newIDTokenVerifier(naverIssuer, naverKeysURL, cfg.NaverClientID, client, now),
 		client:   client,
-		config: oauth2.Config{
+		oauthConfig: oauth2.Config{
 			ClientID:     cfg.NaverClientID,
 			ClientSecret: cfg.NaverClientSecret,
 			RedirectURL:  publicURL + "/auth/naver/callback",
@@ -65,14 +65,14 @@ func (v *naverVerifier) RevokeLink(ctx context.Context, subject string, credenti
 	if identity.Subject != subject {
 		return nil
 	}
-	return revokeToken(ctx, v.client, v.config, naverRevokeURL, tokens.accessToken)
+	return revokeToken(ctx, v.client, v.oauthConfig, naverRevokeURL, tokens.accessToken)
 }
 
 func (v *naverVerifier) exchangeCredential(ctx context.Context, credential auth.Credential) (tokenSet, error) {
 	if credential.CodeVerifier == "" {
 		return tokenSet{}, newRefusedError(errors.New("codeVerifier must not be empty"))
 	}
-	return exchangeCode(ctx, v.client, v.config, credential.Token,
+	return exchangeCode(ctx, v.client, v.oauthConfig, credential.Token,
 		oauth2.VerifierOption(credential.CodeVerifier),
 		oauth2.SetAuthURLParam("state", credential.Nonce))
 }

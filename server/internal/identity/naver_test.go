@@ -7,6 +7,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"degul.app/server/internal/apperror"
 )
 
 func TestNaver_ExchangeSendsCodeVerifierAndClientSecret(t *testing.T) {
@@ -65,4 +67,18 @@ func TestNaver_ExchangeFailureIsClassified(t *testing.T) {
 			assertErrorCode(t, testCase.expectedCode, err)
 		})
 	}
+}
+
+func TestNaver_ClientMessageOmitsProviderResponse(t *testing.T) {
+	t.Parallel()
+	fixture := newFixture(t, testNaver)
+	credential := fixture.issueCredential(t)
+	fixture.issuer.setResponse(naverTokenURL, http.StatusBadRequest, map[string]any{"error": "provider_detail"})
+
+	_, err := fixture.verifier.VerifyCredential(t.Context(), credential)
+
+	var clientErr *apperror.Error
+	require.ErrorAs(t, err, &clientErr)
+	require.ErrorContains(t, err, "provider_detail")
+	assert.NotContains(t, clientErr.Message, "provider_detail")
 }

@@ -60,3 +60,13 @@ func TestVerifyCredential_GoogleIdentityIsNotNonceBound(t *testing.T) {
 	require.NoError(t, err)
 	assert.False(t, identity.IsNonceBound)
 }
+
+func TestVerifyCredential_UnhashedAppleNonceIsRefused(t *testing.T) {
+	t.Parallel()
+	fixture := newFixture(t, testApple)
+	fixture.claims["nonce"] = testNonce
+
+	_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
+
+	assertErrorCode(t, "sign_in_refused", err)
+}

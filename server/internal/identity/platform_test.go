@@ -29,9 +29,20 @@ func TestPlatform_MalformedTokenIsRefused(t *testing.T) {
 	assertErrorCode(t, "sign_in_refused", err)
 }
 
-func TestPlatform_UnconfiguredIssuerIsUnavailable(t *testing.T) {
+func TestPlatform_UnconfiguredAppleIsUnavailable(t *testing.T) {
 	t.Parallel()
 	fixture := newFixtureWithConfig(t, testApple, Config{GoogleWebClientID: "google-client"})
+
+	_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
+
+	assertErrorCode(t, "unavailable", err)
+}
+
+func TestPlatform_UnconfiguredGoogleIsUnavailable(t *testing.T) {
+	t.Parallel()
+	config := buildConfig(t)
+	config.GoogleWebClientID = ""
+	fixture := newFixtureWithConfig(t, testGoogle, config)
 
 	_, err := fixture.verifier.VerifyCredential(t.Context(), fixture.issueCredential(t))
 
