@@ -77,7 +77,7 @@ func (d Database) CreateAndMigrate(ctx context.Context) error {
 		return err
 	}
 
-	// The C locale knows nothing about Korean, which shows that no query depends on the locale.
+	// The C locale has no rules for Korean, which verifies that no query depends on the locale.
 	if err := d.execOnServer(ctx, "CREATE DATABASE "+d.quoteName()+" ENCODING 'UTF8' LOCALE 'C' TEMPLATE template0"); err != nil {
 		return err
 	}

@@ -36,6 +36,7 @@ func TestLoad_NamesInvalidVariable(t *testing.T) {
 		{"MAIL_FROM", "Degul"},
 		{"TRUSTED_PROXIES", "10.0.0.1"},
 		{"SEARCH_TIMEOUT", "-1s"},
+		{"SHUTDOWN_TIMEOUT", "0s"},
 		{"WEBSOCKET_PING_INTERVAL", "0s"},
 		{"BLOCKED_WORDS_FILE", "missing.txt"},
 	} {
@@ -54,4 +55,23 @@ func TestLoad_RemovesTrailingSlashFromPublicURL(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, "https://degul.example", config.PublicURL)
+}
+
+func TestLoad_DefaultsMailAddressesToOperatorEmail(t *testing.T) {
+	t.Parallel()
+
+	config, err := Load(buildEnvironment("OPERATOR_EMAIL", "operator@degul.example"))
+
+	require.NoError(t, err)
+	assert.Equal(t, "operator@degul.example", config.Operator.ModeratorEmail)
+	assert.Equal(t, "operator@degul.example", config.SMTP.From)
+}
+
+func TestLoad_OmitsSigningKeyFromError(t *testing.T) {
+	t.Parallel()
+
+	_, err := Load(buildEnvironment("TOKEN_SIGNING_KEY", "short-secret"))
+
+	require.Error(t, err)
+	assert.NotContains(t, err.Error(), "short-secret")
 }

@@ -10,16 +10,26 @@ import (
 // maxS3AttemptCount is how often the S3 client sends a request before it returns the error.
 const maxS3AttemptCount = 3
 
-func TestBucketOutage_FailsUploadsUntilRecovery(t *testing.T) {
+func TestBucketOutage_FailsUploadWithServerError(t *testing.T) {
 	t.Parallel()
 	deployment := newDeployment(t)
 	member := deployment.startInstance(t).createMember(t)
-
 	deployment.bucket.isFailing.Store(true)
+
 	response := member.sendOnce(t, buildUploadRequest(t))
-	deployment.bucket.isFailing.Store(false)
 
 	assert.GreaterOrEqual(t, response.status, http.StatusInternalServerError)
+}
+
+func TestBucketOutage_AcceptsUploadAfterRecovery(t *testing.T) {
+	t.Parallel()
+	deployment := newDeployment(t)
+	member := deployment.startInstance(t).createMember(t)
+	deployment.bucket.isFailing.Store(true)
+	member.sendOnce(t, buildUploadRequest(t))
+
+	deployment.bucket.isFailing.Store(false)
+
 	member.requireImageDownload(t, member.uploadImage(t))
 }
 

@@ -57,7 +57,7 @@ func TestCrash_KeepsJobsThatWereNotEnqueued(t *testing.T) {
 	workload.assertEachWriteAppliedOnce(t, deployment.database)
 }
 
-func TestCrash_OfHostReleasesRowLocks(t *testing.T) {
+func TestHostLoss_ReleasesRowLocks(t *testing.T) {
 	t.Parallel()
 	deployment := newDeployment(t)
 	database, server := deployment.database, deployment.startInstance(t)

@@ -4,7 +4,7 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestDatabaseOutage_AppliesEachWriteOnce(t *testing.T) {
@@ -41,16 +41,16 @@ func TestDatabaseOutage_AppliesEachWriteOnceAcrossTerminatedSessions(t *testing.
 	workload.assertEachWriteAppliedOnce(t, deployment.database)
 }
 
-func TestDatabaseOutage_FailsReadinessUntilRecovery(t *testing.T) {
+func TestDatabaseOutage_RestoresReadinessAfterRecovery(t *testing.T) {
 	t.Parallel()
 	deployment := newDeployment(t)
 	server := deployment.startInstance(t)
-
 	deployment.database.proxy.setMode(modeRefusing)
 	response := server.visitor.sendOnce(t, testRequest{operation: "GET /health/ready"})
+	require.Equal(t, http.StatusServiceUnavailable, response.status)
+
 	deployment.database.proxy.setMode(modeForwarding)
 
-	assert.Equal(t, http.StatusServiceUnavailable, response.status)
 	server.waitUntilReady(t)
 }
 

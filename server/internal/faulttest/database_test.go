@@ -8,10 +8,10 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"degul.app/server/dev/devdb"
+	"degul.app/server/dev/testdb"
 )
 
 // maxPoolSize leaves one connection for jobs while every writer of a workload is blocked.
@@ -26,11 +26,7 @@ type testDatabase struct {
 
 func createDatabase(t *testing.T) *testDatabase {
 	t.Helper()
-	database, err := devdb.LoadDatabase()
-	require.NoError(t, err)
-	database = database.WithRandomName("degul_test")
-	require.NoError(t, database.CreateAndMigrate(t.Context()))
-	t.Cleanup(func() { assert.NoError(t, database.Drop(context.Background())) })
+	database := testdb.CreateDatabase(t)
 
 	connection, err := pgx.Connect(t.Context(), database.URL())
 	require.NoError(t, err)

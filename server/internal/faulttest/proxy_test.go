@@ -19,7 +19,7 @@ const (
 	modeHanging
 )
 
-// proxy stands between the instances and one service, and keeps its port while that service is down.
+// proxy forwards the connections of the instances to one service, and keeps its port while that service is down.
 type proxy struct {
 	address          *net.TCPAddr
 	hasDiscardedData atomic.Bool

@@ -32,7 +32,7 @@ func TestTwoInstances_ShareRateLimits(t *testing.T) {
 	deployment := newDeployment(t)
 	first, second := deployment.startInstance(t, limit), deployment.startInstance(t, limit)
 
-	// A slow answer from Redis lifts the limits briefly, so the attempt is repeated with a new member.
+	// A slow Redis response disables the limits briefly, so the attempt is repeated with a new member.
 	waitUntil(t, "the second instance refuses a member's first upload to it", func() bool {
 		member := first.createMember(t)
 		member.uploadImage(t)

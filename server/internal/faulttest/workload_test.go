@@ -46,11 +46,11 @@ func startWorkload(t *testing.T, server *instance) *workload {
 // startBlockedWorkload returns when every writer is at the breakpoint step and no job is running.
 func (d *deployment) startBlockedWorkload(t *testing.T, server *instance, step breakpoint) *workload {
 	t.Helper()
-	w := startWorkload(t, server)
+	blocked := startWorkload(t, server)
 	d.database.setBreakpoint(t, step)
 	d.database.waitForBlockedTransactions(t, writerCount)
 	d.database.waitForJobs(t)
-	return w
+	return blocked
 }
 
 func (w *workload) runIteration(t *testing.T, author, reader *testClient) {

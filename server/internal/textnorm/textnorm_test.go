@@ -7,7 +7,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-func TestBuildKey(t *testing.T) {
+func TestBuildKey_ReturnsComparisonForm(t *testing.T) {
 	t.Parallel()
 
 	for name, testCase := range map[string]struct{ text, expected string }{
@@ -21,4 +21,26 @@ func TestBuildKey(t *testing.T) {
 			assert.Equal(t, testCase.expected, BuildKey(testCase.text))
 		})
 	}
+}
+
+func TestNormalizeText_ReturnsStoredForm(t *testing.T) {
+	t.Parallel()
+
+	for name, testCase := range map[string]struct{ text, expected string }{
+		"trims Unicode whitespace":   {"\u3000\u00A0a\n", "a"},
+		"trims byte order mark":      {"\uFEFFa", "a"},
+		"converts line breaks to LF": {"a\r\nb\rc", "a\nb\nc"},
+		"composes decomposed Hangul": {norm.NFD.String("키링"), "키링"},
+		"keeps inner spacing":        {"a  b", "a  b"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, NormalizeText(testCase.text))
+		})
+	}
+}
+
+func TestNormalizeLine_ReplacesEachWhitespaceRunWithOneSpace(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "a b c", NormalizeLine(" a\r\n\tb\u3000c "))
 }

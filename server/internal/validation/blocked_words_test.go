@@ -7,7 +7,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-func TestBlockedWords_MatchText(t *testing.T) {
+func TestMatchText_FindsEntriesOutsideExceptionsAndLongerLatinWords(t *testing.T) {
 	t.Parallel()
 	words := ParseBlockedWords("\uFEFF# comment\r\n\r\nass\r\nFree Money\r\n시발\r\n!시발점\r\n")
 
