@@ -15,24 +15,28 @@ type discussionRecord struct {
 }
 
 type commentRecord struct {
-	Age     time.Duration
-	Author  string
-	Text    string
-	Deleted bool
-	Replies []commentRecord
+	Age       time.Duration
+	Author    string
+	Text      string
+	IsDeleted bool `yaml:"deleted"`
+	Replies   []commentRecord
 }
 
 func (s *seeder) createComments(ctx context.Context) error {
 	return createFromFile(ctx, "comments.yaml", func(ctx context.Context, discussion discussionRecord) error {
-		return createEach(ctx, discussion.Comments, func(ctx context.Context, record commentRecord) error {
-			return s.createComment(ctx, s.findContentID(discussion.Post), nil, record)
+		postID, err := s.findContentID(discussion.Post)
+		if err != nil {
+			return err
+		}
+		return applyToEach(ctx, discussion.Comments, func(ctx context.Context, record commentRecord) error {
+			return s.createComment(ctx, postID, nil, record)
 		})
 	})
 }
 
 func (s *seeder) createComment(ctx context.Context, postID uuid.UUID, parentID *uuid.UUID, record commentRecord) error {
 	s.age = record.Age
-	author := s.memberByName[record.Author]
+	author := s.memberByNickname[record.Author]
 	input := comments.Input{PostID: postID, ParentID: parentID, Text: record.Text}
 	comment, err := s.services.Comments.CreateComment(ctx, author, input, nil)
 	if err != nil {
@@ -45,7 +49,7 @@ func (s *seeder) createComment(ctx context.Context, postID uuid.UUID, parentID *
 			return err
 		}
 	}
-	if record.Deleted {
+	if record.IsDeleted {
 		return s.services.Comments.DeleteComment(ctx, author, comment.ID)
 	}
 	return nil

@@ -1,6 +1,7 @@
 package seed
 
 import (
+	"bytes"
 	"context"
 	"path"
 
@@ -14,11 +15,11 @@ func (s *seeder) uploadImages(
 ) ([]string, error) {
 	urls := make([]string, len(names))
 	for index, name := range names {
-		file, err := files.Open(path.Join("images", directory, name+".jpg"))
+		content, err := files.ReadFile(path.Join("images", directory, name+".jpg"))
 		if err != nil {
 			return nil, err
 		}
-		image, err := s.services.Media.UploadImage(ctx, owner, file)
+		image, err := s.services.Media.UploadImage(ctx, owner, bytes.NewReader(content))
 		if err != nil {
 			return nil, err
 		}

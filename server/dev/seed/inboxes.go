@@ -19,11 +19,11 @@ func (s *seeder) fillInboxes(ctx context.Context, application *app.App) error {
 	if err != nil {
 		return err
 	}
-	if err := createEach(ctx, jobIDs, application.Worker.RunJob); err != nil {
+	if err := applyToEach(ctx, jobIDs, application.Worker.RunJob); err != nil {
 		return err
 	}
 
-	return createEach(ctx, s.members, func(ctx context.Context, member access.Viewer) error {
+	return applyToEach(ctx, s.members, func(ctx context.Context, member access.Viewer) error {
 		return s.services.Notifications.MarkRead(ctx, member, time.Now().Add(-maxUnreadAge))
 	})
 }

@@ -38,7 +38,7 @@ func (s *seeder) createMember(ctx context.Context, record memberRecord) error {
 		return err
 	}
 	s.members = append(s.members, member)
-	s.memberByName[record.Nickname] = member
+	s.memberByNickname[record.Nickname] = member
 
 	avatarURLs, err := s.uploadImages(ctx, member, "avatars", record.Avatar)
 	if err != nil {

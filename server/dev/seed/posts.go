@@ -13,7 +13,7 @@ type postRecord struct {
 	Author    string
 	Store     string
 	Kind      posts.Kind
-	Likes     int
+	LikeCount int `yaml:"likes"`
 	Images    []string
 	Text      string
 	imageURLs []string
@@ -24,7 +24,7 @@ func (s *seeder) createPosts(ctx context.Context) error {
 }
 
 func (s *seeder) uploadPostImages(ctx context.Context, record *postRecord) (err error) {
-	record.imageURLs, err = s.uploadImages(ctx, s.memberByName[record.Author], "posts", record.Images...)
+	record.imageURLs, err = s.uploadImages(ctx, s.memberByNickname[record.Author], "posts", record.Images...)
 	return err
 }
 
@@ -34,18 +34,18 @@ func (s *seeder) createPost(ctx context.Context, record *postRecord) error {
 	if record.Store != "" {
 		input.StoreID = new(s.storeIDByName[record.Store])
 	}
-	post, err := s.services.Posts.CreatePost(ctx, s.memberByName[record.Author], input, nil)
+	post, err := s.services.Posts.CreatePost(ctx, s.memberByNickname[record.Author], input, nil)
 	if err != nil {
 		return err
 	}
 	s.contentIDByText[post.Text] = post.ID
 
-	for _, member := range s.listLastMembers(record.Likes + len(record.Images)) {
+	for _, member := range s.listLastMembers(record.LikeCount + len(record.Images)) {
 		if _, err := s.services.Posts.RecordView(ctx, member, post.ID); err != nil {
 			return err
 		}
 	}
-	for _, member := range s.listLastMembers(record.Likes) {
+	for _, member := range s.listLastMembers(record.LikeCount) {
 		if _, err := s.services.Posts.SetLike(ctx, member, post.ID, true); err != nil {
 			return err
 		}
@@ -53,7 +53,7 @@ func (s *seeder) createPost(ctx context.Context, record *postRecord) error {
 	return nil
 }
 
-// listLastMembers takes members from the end of the list, which leaves the first test login posts to like.
+// listLastMembers returns the last count members, so that most posts have no like from the first test login.
 func (s *seeder) listLastMembers(count int) []access.Viewer {
 	return s.members[max(len(s.members)-count, 0):]
 }

@@ -30,7 +30,7 @@ func createFromFile[Record any](ctx context.Context, fileName string, create fun
 	if err != nil {
 		return err
 	}
-	return createEach(ctx, records, create)
+	return applyToEach(ctx, records, create)
 }
 
 // uploadAndCreateFromFile first calls upload for all records in parallel, because encoding images
@@ -51,12 +51,13 @@ func uploadAndCreateFromFile[Record any](
 	if err := uploads.Wait(); err != nil {
 		return fmt.Errorf("upload images of %s: %w", fileName, err)
 	}
-	return createEach(ctx, records, create)
+	return applyToEach(ctx, records, create)
 }
 
-func createEach[Record any](ctx context.Context, records []Record, create func(context.Context, Record) error) error {
+// applyToEach stops at the first record for which apply fails, and names it in the error.
+func applyToEach[Record any](ctx context.Context, records []Record, apply func(context.Context, Record) error) error {
 	for _, record := range records {
-		if err := create(ctx, record); err != nil {
+		if err := apply(ctx, record); err != nil {
 			return fmt.Errorf("seed %+v: %w", record, err)
 		}
 	}

@@ -19,7 +19,7 @@ func (s *seeder) createReviews(ctx context.Context) error {
 	return createFromFile(ctx, "reviews.yaml", func(ctx context.Context, record reviewRecord) error {
 		s.age = record.Age
 		input := reviews.Input{Rating: record.Rating, Text: record.Text}
-		review, err := s.services.Reviews.SaveReview(ctx, s.memberByName[record.Author], s.storeIDByName[record.Store], input)
+		review, err := s.services.Reviews.SaveReview(ctx, s.memberByNickname[record.Author], s.storeIDByName[record.Store], input)
 		s.contentIDByText[review.Text] = review.ID
 		return err
 	})

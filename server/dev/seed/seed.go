@@ -7,6 +7,7 @@ package seed
 import (
 	"context"
 	"embed"
+	"fmt"
 	"strings"
 	"time"
 
@@ -24,10 +25,10 @@ var files embed.FS
 type seeder struct {
 	services httpapi.Services
 	// age is how far the clock of the services is behind the real time.
-	age           time.Duration
-	members       []access.Viewer
-	memberByName  map[string]access.Viewer
-	storeIDByName map[string]uuid.UUID
+	age              time.Duration
+	members          []access.Viewer
+	memberByNickname map[string]access.Viewer
+	storeIDByName    map[string]uuid.UUID
 	// contentIDByText holds the posts, comments and reviews.
 	contentIDByText map[string]uuid.UUID
 }
@@ -35,9 +36,9 @@ type seeder struct {
 // PopulateIfEmpty creates the sample community unless the database has a user.
 func PopulateIfEmpty(ctx context.Context, cfg config.Config, dependencies app.Dependencies) error {
 	s := &seeder{
-		memberByName:    map[string]access.Viewer{},
-		storeIDByName:   map[string]uuid.UUID{},
-		contentIDByText: map[string]uuid.UUID{},
+		memberByNickname: map[string]access.Viewer{},
+		storeIDByName:    map[string]uuid.UUID{},
+		contentIDByText:  map[string]uuid.UUID{},
 	}
 	dependencies.Now = func() time.Time { return time.Now().Add(-s.age) }
 
@@ -66,12 +67,16 @@ func PopulateIfEmpty(ctx context.Context, cfg config.Config, dependencies app.De
 	return s.fillInboxes(ctx, application)
 }
 
-// findContentID returns the post, comment or review whose text starts with prefix, or uuid.Nil.
-func (s *seeder) findContentID(prefix string) uuid.UUID {
+// findContentID returns the only post, comment or review whose text starts with prefix.
+func (s *seeder) findContentID(prefix string) (uuid.UUID, error) {
+	var matchingIDs []uuid.UUID
 	for text, id := range s.contentIDByText {
 		if strings.HasPrefix(text, prefix) {
-			return id
+			matchingIDs = append(matchingIDs, id)
 		}
 	}
-	return uuid.Nil
+	if len(matchingIDs) != 1 {
+		return uuid.Nil, fmt.Errorf("prefix %q must match one text, matched %d", prefix, len(matchingIDs))
+	}
+	return matchingIDs[0], nil
 }

@@ -35,13 +35,13 @@ func (s *seeder) createStores(ctx context.Context) error {
 }
 
 func (s *seeder) uploadStoreImages(ctx context.Context, record *storeRecord) (err error) {
-	record.imageURLs, err = s.uploadImages(ctx, s.memberByName[record.Owner], ".", record.Images...)
+	record.imageURLs, err = s.uploadImages(ctx, s.memberByNickname[record.Owner], ".", record.Images...)
 	return err
 }
 
 func (s *seeder) createStore(ctx context.Context, record *storeRecord) error {
 	s.age = record.Age
-	store, err := s.services.Stores.CreateStore(ctx, s.memberByName[record.Owner], stores.Input{
+	store, err := s.services.Stores.CreateStore(ctx, s.memberByNickname[record.Owner], stores.Input{
 		Name:         record.Name,
 		Categories:   record.Categories,
 		Lat:          record.Position[0],

@@ -11,7 +11,7 @@ type subscriptionRecord struct {
 
 func (s *seeder) createSubscriptions(ctx context.Context) error {
 	return createFromFile(ctx, "subscriptions.yaml", func(ctx context.Context, record subscriptionRecord) error {
-		member := s.memberByName[record.Member]
+		member := s.memberByNickname[record.Member]
 		for _, storeName := range record.Stores {
 			if err := s.services.Stores.SaveStore(ctx, member, s.storeIDByName[storeName]); err != nil {
 				return err
