@@ -22,7 +22,7 @@ it("shows the member's counts", async () => {
 
   await openMe();
 
-  expect(await findButton('Posts 12')).toBeVisible();
+  expect(await findButton('12 Posts')).toBeVisible();
 });
 
 it('shows the member without counts while they load', async () => {
