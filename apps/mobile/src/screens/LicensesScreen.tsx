@@ -29,7 +29,7 @@ export function LicensesScreen(): ReactNode {
               detail={license}
               onPress={() =>
                 openSheet(
-                  <Sheet title={name}>
+                  <Sheet isTall title={name}>
                     <AppText variant="caption">{text}</AppText>
                   </Sheet>,
                 )

@@ -12,11 +12,13 @@ import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { StackHeader } from '../components/StackHeader';
 import { ReportGroupCard } from '../features/moderation/ReportGroupCard';
+import { useIsNarrowScreen } from '../lib/useIsNarrowScreen';
 
 const reportStates: ReportState[] = ['open', 'actioned', 'dismissed'];
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const [selectedState, setSelectedState] = useState<ReportState>('open');
   const groupsQuery = useReportGroupsQuery(selectedState);
 
@@ -30,7 +32,7 @@ export function ReportsScreen(): ReactNode {
     <Screen>
       <StackHeader
         title={t('reports.title')}
-        action={<Badge icon="shield-checkmark" text={t('reports.moderator')} />}
+        action={!isNarrow && <Badge icon="shield-checkmark" text={t('reports.moderator')} />}
       />
       <ListHeader>
         <SegmentedControl

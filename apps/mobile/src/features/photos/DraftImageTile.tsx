@@ -78,7 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.md,
     backgroundColor: colors.scrim,
   },
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },

@@ -38,8 +38,8 @@ export function StoreTile({ store }: { store: StoreSummary }): ReactNode {
           <AppText weight="bold" numberOfLines={2}>
             {store.name}
           </AppText>
-          <Row wrap gap="xs" rowGap={0}>
-            <AppText variant="caption" color="textSecondary">
+          <Row gap="xs">
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {t(`categories.${category}`)}
             </AppText>
             <AgeText time={store.createdAt} />
