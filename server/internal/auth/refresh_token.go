@@ -45,7 +45,10 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (Sess
 			return errTokenReused
 		}
 
-		nextToken, err = s.rotateRefreshToken(ctx, tx, sessionID)
+		if err := s.markRotated(ctx, tx, sessionID, refreshToken); err != nil {
+			return err
+		}
+		nextToken, err = s.issueRefreshToken(ctx, tx, sessionID)
 		return err
 	})
 
@@ -75,18 +78,25 @@ func (s *Service) RevokeSession(ctx context.Context, refreshToken string) error 
 	return nil
 }
 
-// rotateRefreshToken marks the current token of sessionID as rotated and returns its successor.
-func (s *Service) rotateRefreshToken(ctx context.Context, tx pgx.Tx, sessionID uuid.UUID) (string, error) {
+// markRotated marks every current token of sessionID as rotated, if refreshToken is one of them.
+// A retry therefore leaves the first successor valid, since either response may reach the app.
+func (s *Service) markRotated(ctx context.Context, tx pgx.Tx, sessionID uuid.UUID, refreshToken string) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE refresh_tokens
+		SET rotated_at = $3
+		WHERE session_id = $1
+			AND rotated_at IS NULL
+			AND EXISTS (SELECT FROM refresh_tokens WHERE token_hash = $2 AND rotated_at IS NULL)`,
+		sessionID, hashToken(refreshToken), s.Now())
+	return err
+}
+
+func (s *Service) issueRefreshToken(ctx context.Context, tx pgx.Tx, sessionID uuid.UUID) (string, error) {
 	token := rand.Text()
 	_, err := tx.Exec(ctx, `
-		WITH rotated AS (
-			UPDATE refresh_tokens
-			SET rotated_at = $3
-			WHERE session_id = $2 AND rotated_at IS NULL
-		)
 		INSERT INTO refresh_tokens (token_hash, session_id, expires_at)
-		VALUES ($1, $2, $4)`,
-		hashToken(token), sessionID, s.Now(), s.Now().Add(refreshTokenLifetime))
+		VALUES ($1, $2, $3)`,
+		hashToken(token), sessionID, s.Now().Add(refreshTokenLifetime))
 	return token, err
 }
 

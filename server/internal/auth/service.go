@@ -51,7 +51,7 @@ func (s *Service) SignIn(ctx context.Context, provider accounts.Provider, creden
 		if err != nil {
 			return err
 		}
-		refreshToken, err = s.rotateRefreshToken(ctx, tx, sessionID)
+		refreshToken, err = s.issueRefreshToken(ctx, tx, sessionID)
 		return err
 	})
 	if err != nil {
