@@ -34,3 +34,17 @@ func TestMigrations_KeepExistingGoodsOnMap(t *testing.T) {
 
 	assert.Len(t, fixture.member.listStoresInArea(t, hongdaeViewport+"&goods=marker").Items, 1)
 }
+
+func TestMigrations_EraseOnlyDeletedStores(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner := server.createMember(t)
+	deleted, active := owner.createStore(t), owner.createStore(t)
+	server.migrateToVersion(t, 13)
+	server.execSQL(t, `UPDATE stores SET status = 'deleted' WHERE id = $1`, deleted.ID)
+
+	server.runMigrator(t, (*migrate.Migrate).Up)
+
+	assert.Equal(t, 1, server.countRows(t, storeWithDetailsSQL))
+	assert.Equal(t, active, owner.getStore(t, active.ID))
+}

@@ -67,3 +67,16 @@ func TestDeleteStore_ErasesDescriptionAndContactFields(t *testing.T) {
 
 	assert.Zero(t, server.countRows(t, "stores WHERE description || phone || website <> ''"))
 }
+
+const storeWithDetailsSQL = "stores WHERE name <> '' OR address <> '' OR lat <> 0 OR tags <> '{}'"
+
+func TestDeleteStore_ErasesNameAndLocation(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	owner := server.createMember(t)
+	store := owner.createStoreWith(t, object{"tags": []string{"parking"}})
+
+	owner.deleteResource(t, buildStorePath(store.ID))
+
+	assert.Zero(t, server.countRows(t, storeWithDetailsSQL))
+}

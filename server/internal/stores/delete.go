@@ -11,7 +11,8 @@ import (
 	"degul.app/server/internal/transaction"
 )
 
-// DeleteStore deletes storeID, which the viewer must own, and its images. Its posts and reviews stay.
+// DeleteStore deletes storeID, which the viewer must own, and erases its details and images. Its
+// posts and reviews stay.
 func (s *Service) DeleteStore(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) error {
 	return s.Transactions.RunAs(ctx, viewer, func(tx *transaction.Tx) error {
 		if err := checkIsOwner(ctx, tx, viewer, storeID); err != nil {
@@ -29,7 +30,9 @@ func (s *Service) DeleteStoresByOwner(ctx context.Context, tx *transaction.Tx, o
 func (s *Service) markDeleted(ctx context.Context, tx *transaction.Tx, condition string, args ...any) error {
 	storeIDs, err := tx.ExecAndPublish(ctx, events.NewStoreUpdate, `
 		UPDATE stores
-		SET status = 'deleted', search_key = '', description = '', phone = '', website = '', image_ids = '{}'
+		SET status = 'deleted', name = '', name_key = '', search_key = '', description = '', tags = '{}',
+			address = '', lat = 0, lng = 0, geohash = 's00000000', phone = '', website = '', image_ids = '{}',
+			opening_hours = '[]', open_bounds = NULL
 		WHERE status <> 'deleted' AND `+condition+`
 		RETURNING id`,
 		args...)

@@ -1,0 +1,1 @@
+-- The erased values cannot be restored.
