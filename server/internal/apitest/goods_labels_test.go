@@ -77,3 +77,12 @@ func TestSuggestGoods_ReturnsAtMostEight(t *testing.T) {
 
 	assert.Len(t, member.listGoods(t, "/goods"), 8)
 }
+
+func TestAddGoodsTag_RemovesNumberSignOfAnyWidth(t *testing.T) {
+	t.Parallel()
+	_, store, member := newStoreScenario(t)
+
+	for _, label := range []string{"＃dino", "\u00A0#dino", "\u3000#dino", "\t#dino"} {
+		assert.Equal(t, "dino", member.addGoodsTag(t, store.ID, label).Label, "%q", label)
+	}
+}

@@ -147,3 +147,12 @@ func TestUpdateMe_AcceptsOwnNicknameInOtherCase(t *testing.T) {
 
 	assert.Equal(t, new("Bori"), member.getMe(t).Nickname)
 }
+
+func TestUpdateMe_RemovesBidirectionalOverrideFromNickname(t *testing.T) {
+	t.Parallel()
+	member := newTestServer(t).createMember(t)
+
+	member.setNickname(t, "\u202Edom_luged")
+
+	assert.Equal(t, new("dom_luged"), member.getMe(t).Nickname)
+}

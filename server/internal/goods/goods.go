@@ -11,6 +11,7 @@ import (
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/apperror"
+	"degul.app/server/internal/textnorm"
 	"degul.app/server/internal/transaction"
 	"degul.app/server/internal/validation"
 )
@@ -55,6 +56,6 @@ type Service struct {
 // normalizeLabel returns the displayed form of a label. Labels with equal textnorm.BuildKey are the same.
 func (s *Service) normalizeLabel(rawLabel string) (string, error) {
 	validator := validation.Validator{BlockedWords: s.BlockedWords}
-	label := validator.CheckLine("label", strings.ToLower(strings.TrimLeft(rawLabel, "# ")), 1, maxLabelLength)
+	label := validator.CheckLine("label", strings.ToLower(textnorm.NormalizeTag(rawLabel)), 1, maxLabelLength)
 	return label, validator.Err()
 }

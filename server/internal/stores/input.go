@@ -1,8 +1,6 @@
 package stores
 
 import (
-	"strings"
-
 	"degul.app/server/internal/textnorm"
 	"degul.app/server/internal/validation"
 )
@@ -53,7 +51,7 @@ func (s *Service) normalizeInput(input Input) (Input, error) {
 func checkTags(validator *validation.Validator, rawTags []string) []string {
 	tags := make([]string, len(rawTags))
 	for index, rawTag := range rawTags {
-		tags[index] = validator.CheckLine("tags", strings.TrimLeft(rawTag, "# "), 1, maxTagLength)
+		tags[index] = validator.CheckLine("tags", textnorm.NormalizeTag(rawTag), 1, maxTagLength)
 	}
 
 	tags = removeDuplicates(tags)

@@ -12,14 +12,21 @@ import (
 
 var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
-// NormalizeText returns the stored form of text: trimmed, in NFC, with LF line breaks.
+// NormalizeText returns the stored form of text: trimmed, in NFC, with LF line breaks, and without
+// the bidirectional controls that would reorder it on screen.
 func NormalizeText(text string) string {
+	text = strings.Map(dropBidiControl, text)
 	return norm.NFC.String(strings.TrimFunc(lineBreakReplacer.Replace(text), isWhitespace))
 }
 
 // NormalizeLine is NormalizeText for a single-line field: each whitespace run becomes one space.
 func NormalizeLine(text string) string {
-	return norm.NFC.String(strings.Join(strings.FieldsFunc(text, isWhitespace), " "))
+	return strings.Join(strings.FieldsFunc(NormalizeText(text), isWhitespace), " ")
+}
+
+// NormalizeTag is NormalizeLine for a tag, whose leading number signs it removes.
+func NormalizeTag(text string) string {
+	return strings.TrimLeft(NormalizeLine(text), "#＃ ")
 }
 
 // BuildKey returns the comparison form of text, which ignores case, width, Unicode form,
@@ -66,6 +73,13 @@ func isWhitespace(character rune) bool {
 
 func isCompatibilityJamo(character rune) bool {
 	return character >= '\u3131' && character <= '\u318E'
+}
+
+func dropBidiControl(character rune) rune {
+	if unicode.Is(unicode.Bidi_Control, character) {
+		return -1
+	}
+	return character
 }
 
 func dropInvisible(character rune) rune {

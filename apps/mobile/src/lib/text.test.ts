@@ -5,6 +5,7 @@ it.each([
   ['decomposed Hangul', '키링'.normalize('NFD'), 2],
   ['text with outer whitespace', ' ab\n', 2],
   ['a Windows line break', 'a\r\nb', 3],
+  ['text pasted with bidirectional controls', '\u202Aab\u202C', 2],
 ])('counts %s', (_name, text, expected) => {
   expect(countCharacters(text)).toBe(expected);
 });

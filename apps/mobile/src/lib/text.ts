@@ -1,10 +1,11 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+const bidiControlPattern = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const invisiblePattern = /[\s\p{Cc}\p{Cf}\uFE00-\uFE0F\u115F\u1160\u3164\uFFA0\u2800]/gu;
 
-/** Returns `text` as the server stores it: trimmed, in NFC, with LF line breaks. */
+/** Returns `text` as the server stores it: trimmed, in NFC, with LF line breaks and no bidirectional controls. */
 export function normalizeText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').trim().normalize('NFC');
+  return text.replace(bidiControlPattern, '').replace(/\r\n?/g, '\n').trim().normalize('NFC');
 }
 
 /** Counts grapheme clusters as the server's length limits do. */
