@@ -129,3 +129,16 @@ func TestAddGoodsTag_RestoresRemovedTagWithNewSpelling(t *testing.T) {
 	require.Len(t, tags, 1)
 	assert.Equal(t, "tiny bear", tags[0].Label)
 }
+
+func TestAddGoodsTag_AcceptsExistingLabelAfterUnhideExceedsLimit(t *testing.T) {
+	t.Parallel()
+	server, store, member := newStoreScenario(t)
+	moderator, hidden := server.createModerator(t), target{"goods_tag", member.addGoodsTag(t, store.ID, "dino").ID}
+	moderator.hideTarget(t, hidden)
+	member.addMaxGoodsTags(t, store.ID)
+	moderator.applyAction(t, "unhide", hidden)
+
+	response := server.createMember(t).sendGoodsTag(t, store.ID, "0")
+
+	requireStatus(t, response, http.StatusOK)
+}

@@ -39,9 +39,6 @@ func (s *Service) AddTag(ctx context.Context, viewer access.Viewer, storeID uuid
 		if err != nil {
 			return err
 		}
-		if err := checkTagCount(ctx, tx, storeID); err != nil {
-			return err
-		}
 		tag, err = s.writeStockReport(ctx, tx, viewer, tagID, InStock)
 		return err
 	})
@@ -83,6 +80,7 @@ func (s *Service) insertAddition(
 	}
 
 	var tagID uuid.UUID
+	var isNew bool
 	err = tx.QueryRow(ctx, `
 		INSERT INTO goods_tags (id, store_id, creator_id, label, label_key, availability, reported_at)
 		VALUES ($1, $2, $3, $4, $5, 'in_stock', $6)
@@ -90,9 +88,12 @@ func (s *Service) insertAddition(
 			status = CASE WHEN goods_tags.hidden_reason IS NULL THEN 'active' ELSE 'hidden' END,
 			creator_id = CASE WHEN goods_tags.status = 'deleted' THEN $3 ELSE goods_tags.creator_id END,
 			label = CASE WHEN goods_tags.status = 'deleted' THEN $4 ELSE goods_tags.label END
-		RETURNING id`,
+		RETURNING id, addition_count = 0`,
 		postgres.NewID(), storeID, viewer.UserID, label, labelKey, s.Now(),
-	).Scan(&tagID)
+	).Scan(&tagID, &isNew)
+	if isNew {
+		err = checkTagCount(ctx, tx, storeID)
+	}
 	if err != nil {
 		return uuid.Nil, err
 	}
