@@ -14,6 +14,7 @@ func TestListTrendingGoods_CountsOnlyLastSevenDays(t *testing.T) {
 	server.createMember(t).createStoresWithGoods(t, "old", "old", "old")
 	server.advanceClock(8 * 24 * time.Hour)
 	server.createMember(t).createStoresWithGoods(t, "dino", "whale", "whale")
+	server.runCleanup(t)
 
 	actual := server.visitor.listGoods(t, "/goods/trending")
 

@@ -60,12 +60,8 @@ func (s *Service) SuggestLabels(ctx context.Context, query string) ([]Label, err
 }
 
 // ListTrendingLabels returns the labels with the most stock reports in the last 7 days. A member
-// counts once for each store.
+// counts once for each store. An older report counts until DeleteExpiredReports runs.
 func (s *Service) ListTrendingLabels(ctx context.Context) ([]Label, error) {
-	if err := s.DeleteExpiredReports(ctx); err != nil {
-		return nil, err
-	}
-
 	rows, err := s.Pool.Query(ctx, `
 		SELECT label, store_count
 		FROM goods_labels
