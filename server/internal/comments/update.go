@@ -2,13 +2,17 @@ package comments
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/accounts"
 	"degul.app/server/internal/events"
+	"degul.app/server/internal/postgres"
+	"degul.app/server/internal/posts"
 	"degul.app/server/internal/transaction"
 )
 
@@ -28,7 +32,7 @@ func (s *Service) UpdateComment(
 		if err := checkIsAuthor(ctx, tx, viewer, commentID); err != nil {
 			return err
 		}
-		if err := checkNotBlockedInThread(ctx, tx, viewer, commentID); err != nil {
+		if err := checkCanWriteInThread(ctx, tx, viewer, commentID); err != nil {
 			return err
 		}
 		_, err := tx.ExecAndPublish(ctx, events.NewPostUpdate, `
@@ -53,17 +57,21 @@ func checkIsAuthor(ctx context.Context, tx *transaction.Tx, viewer access.Viewer
 	return viewer.CheckIsAuthor(comment.Author.ID)
 }
 
-// checkNotBlockedInThread fails if the author of the comment's post or parent blocks the viewer.
-func checkNotBlockedInThread(ctx context.Context, tx *transaction.Tx, viewer access.Viewer, commentID uuid.UUID) error {
+// checkCanWriteInThread fails if the comment's post is not visible to the viewer, or if the author
+// of that post or of the parent comment blocks the viewer.
+func checkCanWriteInThread(ctx context.Context, tx *transaction.Tx, viewer access.Viewer, commentID uuid.UUID) error {
 	var postAuthorID, parentAuthorID uuid.UUID
 	err := tx.QueryRow(ctx, `
 		SELECT posts.author_id, coalesce(parents.author_id, posts.author_id)
 		FROM comments
-		JOIN posts ON posts.id = comments.post_id
+		JOIN posts ON posts.id = comments.post_id AND `+access.PostVisibleSQL+`
 		LEFT JOIN comments AS parents ON parents.id = comments.parent_id
-		WHERE comments.id = $1`,
-		commentID,
+		WHERE comments.id = @comment_id`,
+		viewer.BindArgs(postgres.NamedArgs{"comment_id": commentID}),
 	).Scan(&postAuthorID, &parentAuthorID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return posts.ErrNotFound
+	}
 	if err != nil {
 		return err
 	}
