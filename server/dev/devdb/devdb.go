@@ -30,7 +30,8 @@ func LoadDatabase() (Database, error) {
 		return Database{}, errors.New("DATABASE_URL must have the form postgres://user:password@host:port/database")
 	}
 	// Development and test data need not survive a crash of PostgreSQL.
-	return Database{url: *parsed}.WithParameter("synchronous_commit", "off"), nil
+	commitMode := cmp.Or(parsed.Query().Get("synchronous_commit"), "off")
+	return Database{url: *parsed}.WithParameter("synchronous_commit", commitMode), nil
 }
 
 // WithName returns another database on the same server.

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestLoadDatabase_RejectsMalformedURL(t *testing.T) {
@@ -16,4 +17,13 @@ func TestLoadDatabase_RejectsMalformedURL(t *testing.T) {
 			assert.ErrorContains(t, err, "DATABASE_URL must have the form")
 		})
 	}
+}
+
+func TestLoadDatabase_KeepsExplicitCommitMode(t *testing.T) {
+	t.Setenv("DATABASE_URL", "postgres:///degul?synchronous_commit=on")
+
+	database, err := LoadDatabase()
+
+	require.NoError(t, err)
+	assert.Contains(t, database.URL(), "synchronous_commit=on")
 }
