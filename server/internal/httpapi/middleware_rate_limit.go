@@ -44,9 +44,9 @@ func (a *API) newRateLimitMiddleware(listLimits func(*http.Request) []rateLimit)
 	}
 }
 
-// listAddressLimits exempts the health routes, because the app reads a failed probe as being offline.
+// listAddressLimits exempts the health routes: the app and the load balancer read a failed probe as an outage.
 func (a *API) listAddressLimits(r *http.Request) []rateLimit {
-	if strings.HasPrefix(r.URL.Path, "/health") {
+	if r.URL.Path == "/health" || r.URL.Path == "/health/ready" {
 		return nil
 	}
 	address := middleware.GetClientIPAddr(r.Context())

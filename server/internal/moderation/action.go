@@ -44,7 +44,7 @@ func (s *Service) ApplyAction(ctx context.Context, viewer access.Viewer, action 
 	}
 
 	err := s.Transactions.RunAs(ctx, viewer, func(tx *transaction.Tx) error {
-		target, err := getDetails(ctx, tx, action.Target)
+		target, err := getTargetDetails(ctx, tx, action.Target)
 		if err != nil {
 			return err
 		}

@@ -61,7 +61,7 @@ func getReportableText(ctx context.Context, tx *transaction.Tx, viewer access.Vi
 	if err := checkVisible(ctx, tx, viewer, target); err != nil {
 		return "", err
 	}
-	details, err := getDetails(ctx, tx, target)
+	details, err := getTargetDetails(ctx, tx, target)
 	if err != nil {
 		return "", err
 	}

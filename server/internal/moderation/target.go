@@ -63,8 +63,8 @@ var (
 	hasVisibleStoreSQL = "store_id IN (SELECT id FROM stores WHERE " + access.StoreVisibleSQL + ")"
 )
 
-// getDetails finds target whatever its status, so that the reports of deleted content can be closed.
-func getDetails(ctx context.Context, tx *transaction.Tx, target Target) (targetDetails, error) {
+// getTargetDetails finds target whatever its status, so that the reports of deleted content can be closed.
+func getTargetDetails(ctx context.Context, tx *transaction.Tx, target Target) (targetDetails, error) {
 	details := targetDetails{Target: target}
 	err := tx.QueryRow(ctx, `
 		SELECT author_id, status, text, post_id, store_id

@@ -13,7 +13,7 @@ import (
 
 const (
 	redisTimeout = 200 * time.Millisecond
-	// bypassDuration is how long Redis is left alone after a failure, so that few requests wait for it.
+	// bypassDuration is how long Redis is not called after a failure, so that few requests wait for it.
 	bypassDuration = 2 * time.Second
 )
 
@@ -37,7 +37,7 @@ func (l *Limiter) CountRequest(ctx context.Context, key string, requestsPerMinut
 		return 0
 	}
 
-	// A canceled request must not count as a Redis failure, which would lift every limit.
+	// A canceled request must not count as a Redis failure, which would disable every limit.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
 	defer cancel()
 	result, err := l.limiter.Allow(ctx, key, redis_rate.PerMinute(int(requestsPerMinute)))
