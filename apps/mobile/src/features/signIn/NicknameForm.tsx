@@ -9,6 +9,7 @@ import { saveProfile } from '../../api/account';
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { OfflineText } from '../../components/OfflineText';
 import { useIsOnline } from '../../lib/useIsOnline';
 import { maxNicknameLength, nicknameSchema } from './nicknameSchema';
 
@@ -37,6 +38,7 @@ export function NicknameForm({ onSaved }: { onSaved: (user: User) => void }): Re
         returnKeyType="done"
         onSubmitEditing={() => isOnline && !updateProfile.isPending && void handleSubmit()}
       />
+      <OfflineText />
       <Button
         label={t('nickname.submit')}
         disabled={!isOnline}
