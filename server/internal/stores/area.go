@@ -14,7 +14,6 @@ import (
 const (
 	maxAreaStoreCount    = 200
 	maxNearestStoreCount = 5
-	minCandidateCount    = 15
 )
 
 var worldBounds = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
@@ -73,7 +72,7 @@ func (s *Service) selectNearest(
 			"center_lng":       center.Lon(),
 			"center_lat":       center.Lat(),
 			// The extra candidates make up for the index ordering by planar instead of ground distance.
-			"candidate_count": max(limit*3/2, minCandidateCount),
+			"candidate_count": limit + (limit+1)/2,
 		}))
 	if err != nil {
 		return Area{}, err
