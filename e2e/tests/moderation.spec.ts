@@ -83,3 +83,19 @@ test('unblocking in Settings brings the posts back', async ({ createMember, open
 
   await expect(getText(page, 'Got the rare one!')).toBeVisible();
 });
+
+test("a profile reset replaces the nickname in the member's open app", async ({
+  createMember,
+  openApp,
+}) => {
+  const member = await createMember('offensive');
+  await createPost(member);
+  const memberPage = await openApp({ member });
+  await openTab(memberPage, 'Me');
+  const moderatorPage = await openApp({ member: await createMember('moderator') });
+  await getText(moderatorPage, 'offensive').click();
+
+  await clickButtons(moderatorPage, 'Member options', 'Reset profile', 'Inappropriate');
+
+  await expect(getText(memberPage, /^degul\w{8}$/)).toBeVisible();
+});

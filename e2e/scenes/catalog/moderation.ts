@@ -64,6 +64,22 @@ export function listModerationScenes(text: Translations): Scene[] {
       hasFixedText: true,
     },
     {
+      name: 'moderator-profile-menu',
+      login: 'moderator',
+      steps: [...profile, pressButton(text.profile.options)],
+      hasFixedText: true,
+    },
+    {
+      name: 'reset-profile-sheet',
+      login: 'moderator',
+      steps: [
+        ...profile,
+        pressButton(text.profile.options),
+        pressButton(text.moderation.resetProfile),
+      ],
+      hasFixedText: true,
+    },
+    {
       name: 'suspended-profile',
       login: 'moderator',
       routes: [overrideFields(profilePath, { isSuspended: true })],

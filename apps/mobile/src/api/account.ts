@@ -18,6 +18,8 @@ import { useServices } from '../services/context';
 import type { Services } from '../services/types';
 import { invalidateAllQueries } from './queryClient';
 
+export const currentUserKey = ['me'];
+
 async function requestCredential(
   { signInProviders }: Services,
   provider: Provider,
@@ -49,7 +51,7 @@ export function useCurrentUserSync(): void {
   const memberId = useMember()?.id;
 
   useQuery({
-    queryKey: ['me', memberId],
+    queryKey: [...currentUserKey, memberId],
     enabled: memberId !== undefined,
     queryFn: async ({ signal }) => {
       const { data: user } = await getMe({ signal });

@@ -7,6 +7,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 
 import type { PagedQuery } from '../lib/queryState';
+import { currentUserKey } from './account';
 import { invalidateQueries } from './queryClient';
 import { refetchForMessage, useChannel } from './realtime/useChannel';
 import { usePagedQuery } from './usePagedQuery';
@@ -27,7 +28,10 @@ export function useNotificationsQuery(): PagedQuery<Notification> {
 
 /** Returns the unread count, which the member's channel keeps current. */
 export function useLiveUnreadCount(userId: string): number {
-  useChannel(`user:${userId}`, (message) => refetchForMessage(message, [notificationKeys.all]));
+  // A notification can also mean that a moderator has reset the member's profile.
+  useChannel(`user:${userId}`, (message) =>
+    refetchForMessage(message, [notificationKeys.all, currentUserKey]),
+  );
 
   const { data } = useQuery({
     queryKey: notificationKeys.unreadCount,

@@ -42,3 +42,9 @@ it('updates the unread count on inbox:update', async () => {
 
   expect(await findButton('Inbox, 3 unread')).toBeVisible();
 });
+
+it('tells the member that their profile was reset', async () => {
+  await openInbox({ type: 'content_hidden', actor: undefined, postId: undefined });
+
+  expect(await screen.findByText(/^A moderator reset your nickname and photo/)).toBeVisible();
+});

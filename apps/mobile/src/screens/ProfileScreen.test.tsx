@@ -60,3 +60,17 @@ it("has no menu on the member's own profile", async () => {
   await screen.findByText('yuna_spins');
   expect(queryButton('Member options')).toBeNull();
 });
+
+it('lets a moderator reset the profile with a reason', async () => {
+  const { user } = await openProfile({}, moderatorUser);
+
+  await pressButtons(user, 'Member options', 'Reset profile', 'Inappropriate');
+
+  await screen.findByText('Nickname and photo reset');
+  expect(listRequests('POST /moderation/actions')[0].body).toEqual({
+    targetType: 'user',
+    targetId: 'user-2',
+    action: 'reset_profile',
+    reason: 'inappropriate',
+  });
+});

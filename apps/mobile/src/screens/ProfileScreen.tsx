@@ -1,4 +1,3 @@
-import type { Profile } from '@degul/api-client';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,33 +9,16 @@ import { Button } from '../components/Button';
 import { CardListSkeleton } from '../components/CardListSkeleton';
 import { EmptyState } from '../components/EmptyState';
 import { MoreButton } from '../components/MoreButton';
-import type { MenuItem } from '../components/overlays/MenuSheet';
 import { QueryFallback } from '../components/QueryFallback';
 import { RemovedState } from '../components/RemovedState';
 import { Screen } from '../components/Screen';
 import { ScrollContent } from '../components/ScrollContent';
 import { StackHeader } from '../components/StackHeader';
-import {
-  buildBlockItem,
-  buildModeratorItem,
-  buildReportItem,
-} from '../features/moderation/menuItems';
+import { buildProfileMenuItems } from '../features/moderation/menuItems';
 import { endBlock } from '../features/moderation/moderationActions';
 import { ProfileContent } from '../features/profile/ProfileContent';
 import type { ProfileTab } from '../features/profile/profileTabs';
 import { useIsOnline } from '../lib/useIsOnline';
-
-function buildProfileMenuItems(profile: Profile, isModerator: boolean): MenuItem[] {
-  const target = { targetType: 'user', targetId: profile.id } as const;
-  const items = [buildReportItem(target)];
-  if (!profile.isBlocked) {
-    items.push(buildBlockItem(profile));
-  }
-  if (isModerator) {
-    items.push(buildModeratorItem(target, profile.isSuspended === true));
-  }
-  return items;
-}
 
 export function ProfileScreen({
   route,
@@ -62,7 +44,7 @@ export function ProfileScreen({
     <MoreButton
       variant="outline"
       label={t('profile.options')}
-      getItems={() => buildProfileMenuItems(profile, member?.role === 'moderator')}
+      getItems={() => buildProfileMenuItems(profile)}
     />
   );
   return (

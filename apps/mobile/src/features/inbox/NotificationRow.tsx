@@ -43,10 +43,11 @@ export function NotificationRow({
     store: store?.name,
     label: excerpt,
   };
+  const isProfileReset = type === 'content_hidden' && !postId && !store;
   const title =
     actorCount > 1
       ? t('inbox.groupedLike', { ...names, count: actorCount - 1 })
-      : t(`notifications.${type}`, names);
+      : t(`notifications.${isProfileReset ? 'profile_reset' : type}`, names);
   const detail = [reason && t(`reasons.${reason}`), type !== 'goods_seen' && excerpt]
     .filter(Boolean)
     .join(' · ');

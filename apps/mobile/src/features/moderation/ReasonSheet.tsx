@@ -7,7 +7,7 @@ import type { IconName } from '../../components/Icon';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
 
 interface ReasonSheetProps {
-  purpose: 'report' | 'hide';
+  purpose: 'report' | 'hide' | 'resetProfile';
   targetType: TargetType;
   onSelect: (reason: ReportReason) => void;
 }

@@ -1,4 +1,4 @@
-import type { Author, TargetType } from '@degul/api-client';
+import type { Author, Profile, TargetType } from '@degul/api-client';
 import { t } from 'i18next';
 
 import { getSession } from '../../auth/session';
@@ -7,6 +7,7 @@ import {
   endSuspension,
   startBlock,
   startHide,
+  startProfileReset,
   startReport,
   startSuspension,
   type Target,
@@ -19,7 +20,7 @@ interface Content {
   status: string;
 }
 
-export function buildReportItem(target: Target): MenuItem {
+function buildReportItem(target: Target): MenuItem {
   return {
     label: t('moderation.report'),
     icon: 'flag-outline',
@@ -28,7 +29,7 @@ export function buildReportItem(target: Target): MenuItem {
   };
 }
 
-export function buildBlockItem(author: Author): MenuItem {
+function buildBlockItem(author: Author): MenuItem {
   return {
     label: t('blocks.blockMember', { nickname: author.nickname }),
     icon: 'ban-outline',
@@ -61,6 +62,25 @@ export function buildModeratorItem(target: Target, isRestricted: boolean): MenuI
         isDestructive: true,
         onPress: () => startHide(target),
       };
+}
+
+/** The menu of another member's profile. */
+export function buildProfileMenuItems(profile: Profile): MenuItem[] {
+  const target = { targetType: 'user', targetId: profile.id } as const;
+
+  const items = [buildReportItem(target)];
+  if (!profile.isBlocked) {
+    items.push(buildBlockItem(profile));
+  }
+  if (getSession()?.user.role === 'moderator') {
+    items.push(buildModeratorItem(target, profile.isSuspended === true), {
+      label: t('moderation.resetProfile'),
+      icon: 'person-remove-outline',
+      isDestructive: true,
+      onPress: () => startProfileReset(profile.id),
+    });
+  }
+  return items;
 }
 
 /** The menu of any content: `authorItems` for its author, Report and Block for others, and Hide for moderators. */

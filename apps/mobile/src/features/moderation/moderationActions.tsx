@@ -68,6 +68,17 @@ export function endBlock({ id, nickname }: Author): void {
   runWrite(() => unblockMember(id), t('blocks.unblocked', { nickname }));
 }
 
+export function startProfileReset(userId: string): void {
+  const handleSelect = (reason: ReportReason): void =>
+    runWrite(
+      () =>
+        moderateTarget({ targetType: 'user', targetId: userId, action: 'reset_profile', reason }),
+      t('moderation.resetProfileDone'),
+    );
+
+  openSheet(<ReasonSheet purpose="resetProfile" targetType="user" onSelect={handleSelect} />);
+}
+
 export function startSuspension(userId: string): void {
   showConfirmation({
     title: t('moderation.suspendTitle'),

@@ -16,6 +16,7 @@ export const notifications = {
   store_post: '{{store}} has a new post',
   goods_seen: '‘{{label}}’ was seen at {{store}}',
   content_hidden: 'A moderator hid something you added',
+  profile_reset: 'A moderator reset your nickname and photo. You can choose new ones under Me.',
   content_restored: 'Something you added is visible again',
   report_actioned: 'We acted on your report. Thank you.',
   report_dismissed: 'We reviewed your report and took no action.',

@@ -19,6 +19,11 @@ export const moderation = {
   suspended: 'Suspended',
   unsuspend: 'End suspension',
   unsuspendDone: 'Suspension ended',
+  resetProfile: 'Reset profile',
+  resetProfileTitle: 'Why reset this profile?',
+  resetProfileMessage:
+    "Their photo is deleted and their nickname becomes a random one. This can't be undone.",
+  resetProfileDone: 'Nickname and photo reset',
   dismissTitle: 'Dismiss these reports?',
   dismissMessage: 'The reporters are told that no action was taken.',
 };

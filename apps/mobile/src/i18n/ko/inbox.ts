@@ -16,6 +16,7 @@ export const notifications = {
   store_post: '{{store}}에 새 소식이 올라왔어요',
   goods_seen: '{{store}}에서 ‘{{label}}’ 발견!',
   content_hidden: '운영자가 내 콘텐츠를 숨겼어요',
+  profile_reset: '운영자가 내 닉네임과 사진을 초기화했어요. 프로필 수정에서 다시 정할 수 있어요.',
   content_restored: '내 콘텐츠가 다시 공개됐어요',
   report_actioned: '신고해 주신 내용을 조치했어요. 고맙습니다.',
   report_dismissed: '신고해 주신 내용을 검토했고, 별도 조치는 하지 않았어요.',

@@ -19,6 +19,10 @@ export const moderation = {
   suspended: '이용 정지됨',
   unsuspend: '정지 해제',
   unsuspendDone: '정지를 해제했어요',
+  resetProfile: '프로필 초기화',
+  resetProfileTitle: '초기화하는 이유를 선택해 주세요',
+  resetProfileMessage: '사진이 삭제되고 닉네임이 임의로 바뀌어요. 되돌릴 수 없어요.',
+  resetProfileDone: '닉네임과 사진을 초기화했어요',
   dismissTitle: '이 신고를 기각할까요?',
   dismissMessage: '신고한 회원에게 조치하지 않았다고 알려요.',
 };
