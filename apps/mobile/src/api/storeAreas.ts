@@ -9,6 +9,7 @@ import {
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type Bounds, clampBounds, type Coordinate, getGeohashCover } from '../lib/geo';
+import { useIsOnline } from '../lib/useIsOnline';
 import { storeKeys } from './storeCache';
 
 export interface AreaFilter {
@@ -22,12 +23,15 @@ export function useStoreAreaQuery(
   bounds: Bounds | undefined,
   filter: AreaFilter,
 ): UseQueryResult<StoreArea> {
+  const isOnline = useIsOnline();
+
   return useQuery({
     queryKey: [...storeKeys.areas, 'viewport', bounds, filter],
     queryFn: bounds
       ? ({ signal }) => fetchStoreArea(clampBounds(bounds), filter, signal)
       : skipToken,
-    placeholderData: keepPreviousData,
+    // While offline, the previous stores would pass for the result.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }
 

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
+import { buildProblem, createPendingResponse, listRequests, mockRoute } from '../../tests/fakeApi';
 import { panMap } from '../../tests/FakeMapView';
 import { buildStore } from '../../tests/fixtures';
 import { findButton, getButton, queryButton } from '../../tests/queries';
 import { renderScreen } from '../../tests/renderScreen';
+import { invalidateAllQueries } from '../api/queryClient';
 
 const nearStore = buildStore({ id: 'near', name: 'Near', lat: 37.553, lng: 126.92 });
 const farStore = buildStore({ id: 'far', name: 'Far', lat: 37.565, lng: 126.92 });
@@ -94,4 +95,26 @@ it('requests open stores for Open now', async () => {
   await user.press(screen.getByRole('checkbox', { name: 'Open now' }));
 
   await waitFor(() => expect(getLastAreaQuery().openNow).toBe('true'));
+});
+
+it("removes the previous filter's pins while offline", async () => {
+  mockRoute('GET /stores', { items: [nearStore], hasMore: false });
+  const { user, setOnline } = await renderScreen('Map');
+  await findButton('Near, 334 m');
+  setOnline(false);
+
+  await user.press(screen.getByRole('checkbox', { name: 'Trading cards' }));
+
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Near\b/ })).toEqual([]));
+});
+
+it('offers a retry when the loaded stores cannot be refreshed', async () => {
+  mockRoute('GET /stores', { items: [nearStore], hasMore: false });
+  await renderScreen('Map');
+  await findButton('Near, 334 m');
+  mockRoute('GET /stores', buildProblem(429, 'rate_limited'));
+
+  await act(async () => invalidateAllQueries());
+
+  expect(await findButton(/Retry$/)).toBeVisible();
 });

@@ -9,12 +9,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
+import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { SheetBackground } from '../../components/overlays/SheetBackground';
 import { SheetHandle } from '../../components/overlays/SheetHandle';
 import { QueryFallback } from '../../components/QueryFallback';
 import { tabBarClearance } from '../../components/tabBarMetrics';
 import { type Coordinate, getDistanceMeters } from '../../lib/geo';
 import { useBackButton } from '../../lib/useBackButton';
+import { useIsOnline } from '../../lib/useIsOnline';
 import { StoreListSkeleton } from '../stores/StoreListSkeleton';
 import { StoreRow } from '../stores/StoreRow';
 import { StoreRowDivider } from '../stores/StoreRowDivider';
@@ -38,6 +40,7 @@ export function StoreListSheet({
 }: StoreListSheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '78%'], [collapsedHeight]);
@@ -45,8 +48,7 @@ export function StoreListSheet({
   // An expanded list would cover the place that the map moves to.
   useEffect(() => useSearchedPlace.subscribe(() => sheetRef.current?.collapse()), []);
 
-  // While offline, the previous area's stores would pass for those of the requested area.
-  const area = areaQuery.isPaused && areaQuery.isPlaceholderData ? undefined : areaQuery.data;
+  const area = areaQuery.data;
   const rows = area?.items
     .map((store) => ({ store, distanceMeters: getDistanceMeters(distanceOrigin, store) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
@@ -76,6 +78,9 @@ export function StoreListSheet({
         isExpanded={isExpanded}
         onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
       />
+      {areaQuery.isRefetchError && isOnline && (
+        <OutdatedBanner onRetry={() => void areaQuery.refetch()} />
+      )}
       <BottomSheetFlatList
         data={rows}
         keyExtractor={(row) => row.store.id}
