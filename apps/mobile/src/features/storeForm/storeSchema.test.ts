@@ -12,6 +12,7 @@ it.each([
   ['phone', '0507-1234-5678'],
   ['phone', '1588-0000'],
   ['phone', '+82 2-123-4567'],
+  ['phone', '\u202A010-1234-5678\u202C'],
   ['website', 'shop.example.com'],
   ['website', 'https://example.com/가챠'],
   ['tags', 'a,b,c,d,e,f,g,h,i,j, a,'],

@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
 
 import { createTextSchema } from '../../i18n/textSchema';
 import type { Coordinate } from '../../lib/geo';
-import { isBlank, isValidText } from '../../lib/text';
+import { isBlank, isValidText, normalizeText } from '../../lib/text';
 import { parseTime } from '../hours/parseTime';
 import type { DraftImage } from '../photos/draftImage';
 
@@ -23,7 +23,7 @@ export const storeLimits = {
 const websitePattern = /^(https?:\/\/)?[^\s/:@?#]+\.[^\s/:@?#.]+(:\d+)?([/?#]\S*)?$/i;
 
 export function parseTags(text: string): string[] {
-  const tags = text.split(/[,，、#\n]/).map((tag) => tag.trim());
+  const tags = text.split(/[,，、#＃\n]/).map(normalizeText);
   return [...new Set(tags.filter((tag) => !isBlank(tag)))];
 }
 
@@ -67,12 +67,12 @@ export const storeSchema = z.object({
     }),
   ),
   phone: z.string().check(
-    z.refine((text) => isBlank(text) || isValidPhoneNumber(text.trim(), 'KR'), {
+    z.refine((text) => isBlank(text) || isValidPhoneNumber(normalizeText(text), 'KR'), {
       error: () => t('storeForm.invalid.phone'),
     }),
   ),
   website: z.string().check(
-    z.refine((text) => isBlank(text) || websitePattern.test(text.trim()), {
+    z.refine((text) => isBlank(text) || websitePattern.test(normalizeText(text)), {
       error: () => t('storeForm.invalid.website'),
     }),
   ),
