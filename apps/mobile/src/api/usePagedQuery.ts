@@ -60,6 +60,7 @@ export function usePagedQuery<ResponsePage extends Page<Identified>>({
     isError: query.isError,
     isPaused: query.isPaused,
     hasNextPage: query.hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
     isNextPageError: query.isFetchNextPageError,
     fetchNextPage: () => void fetchNextPage(),
     refetch: query.refetch,

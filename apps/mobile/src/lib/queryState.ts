@@ -10,6 +10,7 @@ export interface PagedQuery<Item> extends QueryState {
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
   hasNextPage: boolean;
+  isFetchingNextPage: boolean;
   isNextPageError: boolean;
   fetchNextPage: () => void;
   /** Reloads the list from its first page and resolves to whether that succeeded. */

@@ -97,7 +97,7 @@ export function PostEditor({
           autoFocus
           scrollEnabled={false}
           label={t('compose.textLabel')}
-          placeholder={t('compose.placeholder')}
+          placeholder={t(isStorePost ? 'compose.storePlaceholder' : 'compose.placeholder')}
           value={text}
           readOnly={submission.isPending}
           onChangeText={(newText) => onChange({ text: newText })}

@@ -6,6 +6,7 @@ import { useStoreSearchQuery } from '../../api/search';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
 import { closeSheet } from '../../components/overlays/sheetState';
+import { PagedListFooter } from '../../components/PagedListFooter';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SearchBox } from '../../components/SearchBox';
 import { LimitedBanner } from '../search/LimitedBanner';
@@ -33,11 +34,13 @@ export function StoreTagSheet({ onSelect }: { onSelect: (store: TaggedStore) => 
       {storesQuery.items?.map((store) => (
         <StoreRow key={store.id} store={store} onPress={() => handleSelect(store)} />
       ))}
-      {storesQuery.hasNextPage && (
+      {storesQuery.isNextPageError && <PagedListFooter query={storesQuery} />}
+      {storesQuery.hasNextPage && !storesQuery.isNextPageError && (
         <Button
           isCompact
           variant="outline"
           label={t('common.showMore')}
+          isLoading={storesQuery.isFetchingNextPage}
           onPress={storesQuery.fetchNextPage}
         />
       )}

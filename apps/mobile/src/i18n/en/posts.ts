@@ -26,6 +26,7 @@ export const compose = {
   submit: 'Post',
   textLabel: 'Post text',
   placeholder: 'What did you get?',
+  storePlaceholder: "What's new at your store?",
   draftSaved: 'Draft saved',
   offlineHint: 'Your draft is kept',
   tagStore: 'Tag a store',

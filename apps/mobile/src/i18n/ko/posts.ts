@@ -26,6 +26,7 @@ export const compose = {
   submit: '올리기',
   textLabel: '글 내용',
   placeholder: '어떤 굿즈를 뽑으셨나요?',
+  storePlaceholder: '매장의 새 소식을 알려 주세요',
   draftSaved: '임시 저장됨',
   offlineHint: '작성한 글은 보관돼요',
   tagStore: '매장 태그',
