@@ -59,7 +59,8 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
       }
     },
   });
-  const canSubmit = isOnline && !uploads.isPicking && !submission.isPending;
+  const isBusy = uploads.isPicking || submission.isPending;
+  const canSubmit = isOnline && !isBusy;
   const handleSubmit = form.handleSubmit(({ nickname }) => submission.mutate(nickname));
 
   async function handlePickAvatar(): Promise<void> {
@@ -92,6 +93,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
             variant="tinted"
             icon="camera-outline"
             label={t('profile.changePhoto')}
+            disabled={isBusy}
             onPress={() => void handlePickAvatar()}
           />
           {avatarUri ? (
@@ -99,6 +101,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ member: Member 
               isCompact
               variant="outline"
               label={t('profile.removePhoto')}
+              disabled={isBusy}
               onPress={() => setNewAvatar(null)}
             />
           ) : null}
