@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, TextInput, ViewStyle } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { typingDelayMs } from '../lib/typingDelay';
 import { createStyles } from '../theme/createStyles';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
@@ -11,7 +12,6 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 const maxQueryLength = 100;
-const debounceDelayMs = 200;
 
 interface SearchBoxProps extends Omit<
   AppTextInputProps,
@@ -35,7 +35,7 @@ export function SearchBox({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [hasText, setHasText] = useState(Boolean(inputProps.defaultValue));
-  const reportTerm = useDebouncedCallback(onChangeTerm, debounceDelayMs);
+  const reportTerm = useDebouncedCallback(onChangeTerm, typingDelayMs);
 
   function handleChangeText(text: string): void {
     setHasText(text !== '');

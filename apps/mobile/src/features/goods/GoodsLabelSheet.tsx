@@ -1,4 +1,4 @@
-import { durationsMs, sizes } from '@degul/theme';
+import { sizes } from '@degul/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { closeSheetWithToast } from '../../components/overlays/sheetState';
 import { Row } from '../../components/Row';
 import { createTextSchema } from '../../i18n/textSchema';
+import { typingDelayMs } from '../../lib/typingDelay';
 import { useIsOnline } from '../../lib/useIsOnline';
 import { FormSheet } from '../writes/FormSheet';
 
@@ -40,7 +41,7 @@ export function GoodsLabelSheet({
   const form = useForm({ resolver: zodResolver(labelSchema), defaultValues: { label: '' } });
   const [term] = useDebounce(
     useWatch({ control: form.control, name: 'label' }).trim(),
-    durationsMs.medium,
+    typingDelayMs,
   );
   const suggestionsQuery = useGoodsSuggestionsQuery(term);
   const submission = useMutation({ mutationFn: saveLabel });

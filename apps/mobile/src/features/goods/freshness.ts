@@ -1,5 +1,6 @@
 import type { StockReport } from '@degul/api-client';
 import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from 'i18next';
 
 import { formatAge } from '../../i18n/formatAge';
@@ -29,6 +30,7 @@ export function formatStockReport(
   if (availability === 'sold_out') {
     return t('goods.soldOutState');
   }
-  const age = formatAge(reportedAt, currentTime);
-  return age === t('age.now') ? t('goods.seenNow') : t('goods.seenAgo', { age });
+  return differenceInMinutes(currentTime, reportedAt) < 1
+    ? t('goods.seenNow')
+    : t('goods.seenAgo', { age: formatAge(reportedAt, currentTime) });
 }

@@ -1,4 +1,3 @@
-import { durationsMs } from '@degul/theme';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useDebounce } from 'use-debounce';
 import { useSimilarStoresQuery } from '../../api/storeAreas';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { typingDelayMs } from '../../lib/typingDelay';
 import { StoreRow } from '../stores/StoreRow';
 import type { StoreFieldProps } from './storeSchema';
 
@@ -17,7 +17,7 @@ export function SimilarStoreWarning({
   const { t } = useTranslation();
   const [name] = useDebounce(
     useWatch({ control: form.control, name: 'name' }).trim(),
-    durationsMs.slow,
+    typingDelayMs,
   );
   const coordinate = useWatch({ control: form.control, name: 'coordinate' });
   const similarStores =
