@@ -83,6 +83,8 @@ export function StoreListSheet({
       )}
       <BottomSheetFlatList
         data={rows}
+        // The default of 21 screens would mount most of 200 rows after each search.
+        windowSize={3}
         keyExtractor={(row) => row.store.id}
         renderItem={({ item }) => <StoreRow {...item} />}
         ItemSeparatorComponent={StoreRowDivider}
