@@ -7,6 +7,7 @@ const maxLengths: Record<string, number> = {
   nickname: 16,
   name: 40,
   text: 300,
+  excerpt: 300,
   address: 200,
   description: 1000,
   label: 20,
@@ -28,6 +29,15 @@ export function stallRequests(path: RegExp, onRequest?: (route: Route) => void):
 /** The app retries a read after a 5xx `status`, and offers to retry a write. */
 export function failRequests(path: RegExp, status = 400): Step {
   return routeRequests(path, (route) => route.fulfill({ status, json: { code: 'internal' } }));
+}
+
+/** Fails every request that has a cursor. */
+export function failNextPages(): Step {
+  return (page) =>
+    page.route(
+      (url) => url.searchParams.has('cursor'),
+      (route) => route.fulfill({ status: 400, json: { code: 'internal' } }),
+    );
 }
 
 /** Answers a list with no items, and a single item with 404. */

@@ -1,6 +1,15 @@
-import { failRequests, overrideItemFields } from '../routes';
+import { failRequests, overrideFields, overrideItemFields } from '../routes';
 import type { Scene, Translations } from '../scene';
 import { matchPrefix, pressButton, waitForElement } from '../steps';
+
+const profileResetNotification = {
+  id: 'profile-reset',
+  type: 'content_hidden',
+  reason: 'inappropriate',
+  actorCount: 1,
+  isRead: false,
+  createdAt: Date.now(),
+};
 
 export function listFeedScenes(text: Translations): Scene[] {
   return [
@@ -23,6 +32,15 @@ export function listFeedScenes(text: Translations): Scene[] {
       routes: [failRequests(/^\/notifications\/read$/)],
       steps: [pressButton(matchPrefix(text.inbox.title))],
       dataPath: /^\/notifications$/,
+    },
+    {
+      name: 'inbox-profile-reset',
+      routes: [
+        failRequests(/^\/notifications\/read$/),
+        overrideFields(/^\/notifications$/, { items: [profileResetNotification] }),
+      ],
+      steps: [pressButton(matchPrefix(text.inbox.title))],
+      hasFixedText: true,
     },
     {
       name: 'crash',

@@ -29,6 +29,18 @@ export function listMapScenes(text: Translations): Scene[] {
       hasFixedText: true,
     },
     { name: 'map-location-denied', path: '/?location=denied', steps: map, hasFixedText: true },
+    {
+      name: 'map-location-unavailable',
+      path: '/?location=unavailable',
+      steps: map,
+      hasFixedText: true,
+    },
+    {
+      name: 'map-location-approximate',
+      path: '/?location=approximate',
+      steps: map,
+      hasFixedText: true,
+    },
     { name: 'map-suggestions', steps: [...map, searchFor('h')], dataPath: /^\/(places|goods)$/ },
     { name: 'map-goods', steps: goodsFilter },
     {

@@ -1,6 +1,6 @@
-import { overrideFields, overrideItemFields } from '../routes';
+import { failNextPages, failRequests, overrideFields, overrideItemFields } from '../routes';
 import type { Scene, Translations } from '../scene';
-import { clickElement, matchPrefix, pressButton } from '../steps';
+import { clickElement, matchPrefix, pressButton, scrollToElement, waitForElement } from '../steps';
 import { buildNavigation } from './navigation';
 
 const hiddenFields = { status: 'hidden', hiddenReason: 'false_information' };
@@ -97,6 +97,26 @@ export function listModerationScenes(text: Translations): Scene[] {
       name: 'reports-actioned',
       login: 'moderator',
       steps: [...reports, clickElement('radio', text.reports.actioned)],
+    },
+    {
+      name: 'next-page-failed',
+      login: 'moderator',
+      routes: [overrideFields(/\/reports$/, { nextCursor: 'next' }), failNextPages()],
+      steps: [...reports, clickElement('radio', text.reports.actioned)],
+      repeatedStep: scrollToElement('button', text.common.retry),
+      hasFixedText: true,
+    },
+    {
+      name: 'refetch-failed',
+      login: 'moderator',
+      steps: [
+        ...reports,
+        waitForElement('button', text.moderation.dismiss),
+        clickElement('radio', text.reports.actioned),
+        failRequests(/\/reports$/),
+        clickElement('radio', matchPrefix(text.reports.open)),
+      ],
+      hasFixedText: true,
     },
     {
       name: 'dismiss-dialog',
