@@ -10,23 +10,28 @@ export interface ApiServer {
 }
 
 /** Starts the development server on a temporary database. */
-export async function startApiServer(isSeeded: boolean): Promise<ApiServer> {
+export function startApiServer(isSeeded: boolean): Promise<ApiServer> {
+  return startDevServer(['-temporary', `-seed=${isSeeded}`]);
+}
+
+/** Starts the development server on a free port, without rate limits. */
+export async function startDevServer(
+  flags: string[],
+  environment: NodeJS.ProcessEnv = {},
+): Promise<ApiServer> {
   const port = await getPort();
   const serverDirectory = process.env.E2E_SERVER_DIRECTORY ?? '';
-  const server = spawn(
-    `${serverDirectory}/devserver`,
-    ['-temporary', '-rate-limit=false', `-seed=${isSeeded}`],
-    {
-      cwd: serverDirectory,
-      env: {
-        ...process.env,
-        PORT: String(port),
-        CORS_ALLOWED_ORIGINS: process.env.E2E_PREVIEW_URL,
-        REDIS_URL: '',
-      },
-      stdio: ['ignore', 'ignore', 'pipe'],
+  const server = spawn(`${serverDirectory}/devserver`, ['-rate-limit=false', ...flags], {
+    cwd: serverDirectory,
+    env: {
+      ...process.env,
+      PORT: String(port),
+      CORS_ALLOWED_ORIGINS: process.env.E2E_PREVIEW_URL,
+      REDIS_URL: '',
+      ...environment,
     },
-  );
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
   const exit = once(server, 'close');
 
   await new Promise<void>((resolve, reject) => {
