@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"context"
+	"strings"
 	"testing"
 	"time"
 
@@ -65,4 +66,5 @@ func TestListStoresInArea_UsesNearestNeighborScan(t *testing.T) {
 
 	assert.Contains(t, plan, `Index Name: "stores_location_index"`)
 	assert.Contains(t, plan, `Order By:`)
+	assert.Equal(t, 1, strings.Count(plan, `Node Type: "Sort"`), "only the ranking by ground distance sorts")
 }
