@@ -27,11 +27,14 @@ func (s *Service) SearchPosts(
 	// list all of its matches. A rare term does not, but has few matches to sort.
 	searchIndex := func(tx pgx.Tx) error {
 		isCommon, err := isQueryCommon(ctx, tx, query)
-		if isCommon {
-			err = selectPosts(tx, key.buildScanCandidates())
-		}
-		if err != nil || len(matches) == page.RowLimit() || len(query.terms) == 0 {
+		if err != nil {
 			return err
+		}
+		if isCommon {
+			err := selectPosts(tx, key.buildScanCandidates())
+			if err != nil || len(matches) == page.RowLimit() || len(query.terms) == 0 {
+				return err
+			}
 		}
 		return selectPosts(tx, key.buildIndexCandidates())
 	}
