@@ -108,3 +108,12 @@ func TestRateLimit_CountsForwardedAddressOnlyFromTrustedProxy(t *testing.T) {
 		})
 	}
 }
+
+func TestRateLimit_AppliesToUnknownPathWithHealthPrefix(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t, withRateLimits(config.RateLimits{Address: 1}))
+
+	response := repeatUntilLimited(t, func() testResponse { return server.visitor.getPage(t, "/healthy") })
+
+	assertProblem(t, response, http.StatusTooManyRequests, "rate_limited")
+}
