@@ -44,7 +44,8 @@ func (a *App) createServices(cfg config.Config, dependencies Dependencies) httpa
 	}
 	services.Auth = &auth.Service{
 		Pool: pool, Now: now,
-		Accounts: services.Accounts, Verifiers: dependencies.Verifiers, SigningKey: []byte(cfg.TokenSigningKey),
+		Accounts: services.Accounts, Verifiers: dependencies.Verifiers,
+		SigningKey: []byte(cfg.TokenSigningKey), VerifiedTokens: auth.NewTokenCache(),
 	}
 	services.Posts = &posts.Service{
 		Pool: pool, Transactions: runner, BlockedWords: blockedWords, Now: now,

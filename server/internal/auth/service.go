@@ -23,11 +23,12 @@ type Session struct {
 
 // Service implements the operations on sessions.
 type Service struct {
-	Pool       *pgxpool.Pool
-	Accounts   *accounts.Service
-	Verifiers  map[accounts.Provider]Verifier
-	SigningKey []byte
-	Now        func() time.Time
+	Pool           *pgxpool.Pool
+	Accounts       *accounts.Service
+	Verifiers      map[accounts.Provider]Verifier
+	SigningKey     []byte
+	VerifiedTokens *TokenCache
+	Now            func() time.Time
 }
 
 // SignIn verifies credential with provider and starts a session, creating the user on first use.
