@@ -27,10 +27,10 @@ func (a *API) ListStoresInArea(
 	if err != nil {
 		return nil, err
 	}
-	return apigen.ListStoresInArea200JSONResponse{
+	return longJSONResponse{apigen.ListStoresInArea200JSONResponse{
 		Items:   mapSlice(area.Stores, a.presentStoreSummary),
 		HasMore: area.HasMore,
-	}, nil
+	}}, nil
 }
 
 func (a *API) ListNearestStores(
