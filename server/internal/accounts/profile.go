@@ -17,7 +17,7 @@ import (
 type Profile struct {
 	ID          uuid.UUID
 	Nickname    string
-	AvatarID    *uuid.UUID
+	AvatarID    uuid.UUID
 	PostCount   int
 	StoreCount  int
 	ReviewCount int

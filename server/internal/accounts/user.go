@@ -31,7 +31,7 @@ type User struct {
 	ID          uuid.UUID
 	Provider    Provider
 	Nickname    *string
-	AvatarID    *uuid.UUID
+	AvatarID    uuid.UUID
 	Role        Role
 	IsSuspended bool
 	CreatedAt   time.Time
@@ -41,7 +41,7 @@ type User struct {
 type Author struct {
 	ID       uuid.UUID
 	Nickname *string
-	AvatarID *uuid.UUID
+	AvatarID uuid.UUID
 }
 
 // Identity is a user as verified by a provider.

@@ -41,8 +41,8 @@ type Tag struct {
 	Status          access.Status
 	HiddenReason    *access.Reason
 	IsAddedByViewer bool
-	// WatchID is nil unless the viewer watches the label.
-	WatchID *uuid.UUID
+	// WatchID is uuid.Nil unless the viewer watches the label.
+	WatchID uuid.UUID
 }
 
 // Service implements the operations on goods.

@@ -35,7 +35,7 @@ func omitZero[T comparable](value T) *T {
 	if value == zero {
 		return nil
 	}
-	return &value
+	return new(value)
 }
 
 func presentOptionalTime(value *time.Time) *int64 {

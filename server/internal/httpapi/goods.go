@@ -62,7 +62,7 @@ func presentGoodsTag(tag goods.Tag) apigen.GoodsTag {
 		Label:        tag.Label,
 		Count:        tag.AdditionCount,
 		AddedByMe:    tag.IsAddedByViewer,
-		WatchID:      tag.WatchID,
+		WatchID:      omitZero(tag.WatchID),
 		LastReport:   presentStockReport(tag.Availability, tag.ReportedAt),
 		Status:       apigen.ContentStatus(tag.Status),
 		HiddenReason: (*apigen.ReportReason)(tag.HiddenReason),

@@ -22,7 +22,7 @@ func (a *API) ListPosts(
 	if err != nil {
 		return nil, err
 	}
-	return apigen.ListPosts200JSONResponse{Items: mapSlice(page.Items, a.presentPost), NextCursor: page.NextCursor}, nil
+	return longJSONResponse{apigen.PostPage{Items: mapSlice(page.Items, a.presentPost), NextCursor: page.NextCursor}}, nil
 }
 
 func (a *API) GetPost(ctx context.Context, request apigen.GetPostRequestObject) (apigen.GetPostResponseObject, error) {
@@ -91,7 +91,7 @@ func (a *API) presentPost(post posts.Post) apigen.Post {
 		ID:           post.ID,
 		AuthorID:     post.Author.ID,
 		Author:       a.presentAuthor(post.Author),
-		StoreID:      post.StoreID,
+		StoreID:      omitZero(post.StoreID),
 		Store:        a.presentStoreReference(post.Store),
 		Kind:         apigen.PostKind(post.Kind),
 		Text:         post.Text,

@@ -17,7 +17,9 @@ const (
 
 // BuildURL returns the address at which the API serves a variant of imageID.
 func (s *Service) BuildURL(imageID uuid.UUID, variant Variant) string {
-	return s.PublicURL + "/media/" + imageID.String() + "/" + string(variant)
+	// Unlike String, MarshalText does not allocate. It never fails.
+	idText, _ := imageID.MarshalText()
+	return s.PublicURL + "/media/" + string(idText) + "/" + string(variant)
 }
 
 // BuildURLs applies BuildURL to each of imageIDs.
@@ -29,12 +31,12 @@ func (s *Service) BuildURLs(imageIDs []uuid.UUID, variant Variant) []string {
 	return urls
 }
 
-// BuildThumbnailURL returns the thumbnail address of an optional image, or nil if imageID is nil.
-func (s *Service) BuildThumbnailURL(imageID *uuid.UUID) *string {
-	if imageID == nil {
+// BuildThumbnailURL returns the thumbnail address of an optional image, or nil if imageID is uuid.Nil.
+func (s *Service) BuildThumbnailURL(imageID uuid.UUID) *string {
+	if imageID == uuid.Nil {
 		return nil
 	}
-	return new(s.BuildURL(*imageID, VariantThumbnail))
+	return new(s.BuildURL(imageID, VariantThumbnail))
 }
 
 func buildObjectKey(imageID uuid.UUID, variant Variant) string {

@@ -20,7 +20,7 @@ type ReportGroup struct {
 	Target       Target
 	TargetStatus access.Status
 	Author       accounts.Author
-	ImageID      *uuid.UUID
+	ImageID      uuid.UUID
 	// PostID is the post that shows the target. If it is nil, StoreID is the store that does.
 	PostID  *uuid.UUID
 	StoreID *uuid.UUID

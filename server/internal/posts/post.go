@@ -28,11 +28,11 @@ const (
 	KindStore Kind = "store"
 )
 
-// Post is a post as one viewer sees it.
+// Post is a post as one viewer sees it. StoreID is uuid.Nil if the post has no store.
 type Post struct {
 	ID           uuid.UUID
 	Author       accounts.Author
-	StoreID      *uuid.UUID
+	StoreID      uuid.UUID
 	Store        stores.Reference
 	Kind         Kind
 	Text         string

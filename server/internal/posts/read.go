@@ -44,21 +44,21 @@ func (s *Service) ListPosts(
 ) (pagination.Page[Post], error) {
 	// Each filter combination is a separate statement, so that each is planned with its own index.
 	condition := "(posts.created_at, posts.id) < (@cursor_time, @cursor_id)"
+	args := page.BindArgs(viewer.BindArgs(postgres.NamedArgs{}))
 	if filter.StoreID != nil {
 		condition += " AND posts.store_id = @store_id"
+		args["store_id"] = *filter.StoreID
 	}
 	if filter.AuthorID != nil {
 		condition += " AND posts.author_id = @author_id"
+		args["author_id"] = *filter.AuthorID
 	}
 	if filter.Kind != nil {
 		condition += " AND posts.kind = @kind"
+		args["kind"] = *filter.Kind
 	}
 
-	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), page.BindArgs(viewer.BindArgs(postgres.NamedArgs{
-		"store_id":  filter.StoreID,
-		"author_id": filter.AuthorID,
-		"kind":      filter.Kind,
-	})))
+	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), args)
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
 

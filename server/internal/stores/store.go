@@ -30,7 +30,7 @@ type Reference struct {
 	ID           uuid.UUID
 	OwnerID      uuid.UUID
 	Name         string
-	CoverImageID *uuid.UUID
+	CoverImageID uuid.UUID
 }
 
 // Summary is the part of a store that pins and list rows show.
@@ -38,7 +38,7 @@ type Summary struct {
 	ID           uuid.UUID
 	Name         string
 	Categories   []string
-	CoverImageID *uuid.UUID
+	CoverImageID uuid.UUID
 	Lat          float64
 	Lng          float64
 	Address      string
