@@ -41,7 +41,7 @@ func (s *seeder) uploadStoreImages(ctx context.Context, record *storeRecord) (er
 
 func (s *seeder) createStore(ctx context.Context, record *storeRecord) error {
 	s.age = record.Age
-	store, err := s.services.Stores.CreateStore(ctx, s.memberByNickname[record.Owner], stores.Input{
+	storeID, err := s.services.Stores.CreateStore(ctx, s.memberByNickname[record.Owner], stores.Input{
 		Name:         record.Name,
 		Categories:   record.Categories,
 		Lat:          record.Position[0],
@@ -54,7 +54,7 @@ func (s *seeder) createStore(ctx context.Context, record *storeRecord) error {
 		Website:      record.Website,
 		OpeningHours: buildOpeningHours(record.Hours),
 	}, nil)
-	s.storeIDByName[record.Name] = store.ID
+	s.storeIDByName[record.Name] = storeID
 	return err
 }
 

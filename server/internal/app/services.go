@@ -16,6 +16,7 @@ import (
 	"degul.app/server/internal/posts"
 	"degul.app/server/internal/reviews"
 	"degul.app/server/internal/search"
+	"degul.app/server/internal/storedetail"
 	"degul.app/server/internal/stores"
 	"degul.app/server/internal/transaction"
 	"degul.app/server/internal/validation"
@@ -55,6 +56,7 @@ func (a *App) createServices(cfg config.Config, dependencies Dependencies) httpa
 		Pool: pool, Transactions: runner, BlockedWords: blockedWords, Now: now,
 		Media: services.Media, Geocoder: dependencies.Gazetteer,
 	}
+	services.StoreDetail = &storedetail.Service{Pool: pool, Stores: services.Stores}
 	services.Search = &search.Service{
 		Pool: pool, Logger: logger,
 		Stores: services.Stores, StatementTimeout: cfg.SearchTimeout,

@@ -2,7 +2,6 @@ package goods
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -10,39 +9,30 @@ import (
 	"degul.app/server/internal/postgres"
 )
 
-// ListTags returns the tags of storeID that are visible to the viewer, highest count first.
-func (s *Service) ListTags(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) ([]Tag, error) {
-	return selectTags(ctx, s.Pool, "goods_tags.store_id = @store_id", viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
+// BuildStoreTagsQuery returns the query for the tags of storeID that are visible to the viewer,
+// highest count first.
+func BuildStoreTagsQuery(viewer access.Viewer, storeID uuid.UUID) postgres.Query[Tag] {
+	return buildTagsQuery("goods_tags.store_id = @store_id", viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
 }
 
 // getTag returns the tag with tagID, or ErrNotFound if it or its store is not visible to the viewer.
 func getTag(ctx context.Context, querier postgres.Querier, viewer access.Viewer, tagID uuid.UUID) (Tag, error) {
-	matches, err := selectTags(ctx, querier, "goods_tags.id = @tag_id", viewer.BindArgs(postgres.NamedArgs{"tag_id": tagID}))
-	if err != nil {
-		return Tag{}, err
-	}
-	if len(matches) == 0 {
-		return Tag{}, ErrNotFound
-	}
-	return matches[0], nil
+	query := buildTagsQuery("goods_tags.id = @tag_id", viewer.BindArgs(postgres.NamedArgs{"tag_id": tagID}))
+	return query.SelectRow(ctx, querier, ErrNotFound)
 }
 
-func selectTags(ctx context.Context, querier postgres.Querier, condition string, args postgres.NamedArgs) ([]Tag, error) {
-	rows, err := querier.Query(ctx, `
+func buildTagsQuery(condition string, args postgres.NamedArgs) postgres.Query[Tag] {
+	sql := `
 		SELECT
 			goods_tags.id, goods_tags.store_id, goods_tags.label, goods_tags.addition_count,
 			goods_tags.availability, goods_tags.reported_at, goods_tags.status, goods_tags.hidden_reason,
 			EXISTS (SELECT FROM goods_tag_additions WHERE user_id = @viewer_id AND tag_id = goods_tags.id),
 			(SELECT id FROM watches WHERE user_id = @viewer_id AND label_key = goods_tags.label_key)
 		FROM goods_tags
-		JOIN stores ON stores.id = goods_tags.store_id AND `+access.StoreVisibleSQL+`
-		WHERE `+condition+` AND `+access.GoodsTagVisibleSQL+`
-		ORDER BY goods_tags.addition_count DESC, goods_tags.id`,
-		args)
-	if err != nil {
-		return nil, fmt.Errorf("select goods tags: %w", err)
-	}
-	return postgres.CollectRows(rows, 0, listScanTargets)
+		JOIN stores ON stores.id = goods_tags.store_id AND ` + access.StoreVisibleSQL + `
+		WHERE ` + condition + ` AND ` + access.GoodsTagVisibleSQL + `
+		ORDER BY goods_tags.addition_count DESC, goods_tags.id`
+	return postgres.Query[Tag]{SQL: sql, Args: args, ListScanTargets: listScanTargets}
 }
 
 func listScanTargets(tag *Tag) []any {

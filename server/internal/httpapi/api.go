@@ -22,6 +22,7 @@ import (
 	"degul.app/server/internal/realtime"
 	"degul.app/server/internal/reviews"
 	"degul.app/server/internal/search"
+	"degul.app/server/internal/storedetail"
 	"degul.app/server/internal/stores"
 )
 
@@ -39,6 +40,7 @@ type Services struct {
 	Posts         *posts.Service
 	Reviews       *reviews.Service
 	Search        *search.Service
+	StoreDetail   *storedetail.Service
 	Stores        *stores.Service
 }
 

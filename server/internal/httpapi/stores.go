@@ -2,43 +2,38 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+
+	"github.com/google/uuid"
 
 	"degul.app/server/internal/apigen"
-	"degul.app/server/internal/reviews"
 	"degul.app/server/internal/stores"
 )
 
 func (a *API) GetStore(
 	ctx context.Context, request apigen.GetStoreRequestObject,
 ) (apigen.GetStoreResponseObject, error) {
-	store, err := a.Stores.GetStore(ctx, getViewer(ctx), request.ID)
-	if err != nil {
-		return nil, err
-	}
-	detail, err := a.loadStoreDetail(ctx, store)
+	detail, err := a.loadStoreDetail(ctx, request.ID)
 	return apigen.GetStore200JSONResponse(detail), err
 }
 
 func (a *API) CreateStore(
 	ctx context.Context, request apigen.CreateStoreRequestObject,
 ) (apigen.CreateStoreResponseObject, error) {
-	store, err := a.Stores.CreateStore(ctx, getViewer(ctx), convertStoreInput(request.Body), request.Params.IdempotencyKey)
+	storeID, err := a.Stores.CreateStore(ctx, getViewer(ctx), convertStoreInput(request.Body), request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
 	}
-	detail, err := a.loadStoreDetail(ctx, store)
+	detail, err := a.loadStoreDetail(ctx, storeID)
 	return apigen.CreateStore201JSONResponse(detail), err
 }
 
 func (a *API) UpdateStore(
 	ctx context.Context, request apigen.UpdateStoreRequestObject,
 ) (apigen.UpdateStoreResponseObject, error) {
-	store, err := a.Stores.UpdateStore(ctx, getViewer(ctx), request.ID, convertStoreInput(request.Body))
-	if err != nil {
+	if err := a.Stores.UpdateStore(ctx, getViewer(ctx), request.ID, convertStoreInput(request.Body)); err != nil {
 		return nil, err
 	}
-	detail, err := a.loadStoreDetail(ctx, store)
+	detail, err := a.loadStoreDetail(ctx, request.ID)
 	return apigen.UpdateStore200JSONResponse(detail), err
 }
 
@@ -48,21 +43,18 @@ func (a *API) DeleteStore(
 	return apigen.DeleteStore204Response{}, a.Stores.DeleteStore(ctx, getViewer(ctx), request.ID)
 }
 
-// loadStoreDetail presents store together with its goods tags and the viewer's review.
-func (a *API) loadStoreDetail(ctx context.Context, store stores.Store) (apigen.Store, error) {
-	tags, err := a.Goods.ListTags(ctx, getViewer(ctx), store.ID)
+func (a *API) loadStoreDetail(ctx context.Context, storeID uuid.UUID) (apigen.Store, error) {
+	detail, err := a.StoreDetail.GetDetail(ctx, getViewer(ctx), storeID)
 	if err != nil {
 		return apigen.Store{}, err
 	}
-	detail := a.presentStore(store)
-	detail.GoodsTags = mapSlice(tags, presentGoodsTag)
 
-	review, err := a.Reviews.GetOwnReview(ctx, getViewer(ctx), store.ID)
-	if errors.Is(err, reviews.ErrNotFound) {
-		return detail, nil
+	store := a.presentStore(detail.Store)
+	store.GoodsTags = mapSlice(detail.GoodsTags, presentGoodsTag)
+	if detail.OwnReview != nil {
+		store.MyReview = new(a.presentReview(*detail.OwnReview))
 	}
-	detail.MyReview = new(a.presentReview(review))
-	return detail, err
+	return store, nil
 }
 
 func convertStoreInput(body *apigen.StoreInput) stores.Input {

@@ -3,7 +3,6 @@ package posts
 import (
 	"context"
 	"errors"
-	"fmt"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -28,14 +27,8 @@ type Filter struct {
 
 // GetPost returns the post with postID, or ErrNotFound if it is not visible to the viewer.
 func (s *Service) GetPost(ctx context.Context, viewer access.Viewer, postID uuid.UUID) (Post, error) {
-	matches, err := s.selectNewest(ctx, "posts.id = @post_id", 1, viewer.BindArgs(postgres.NamedArgs{"post_id": postID}))
-	if err != nil {
-		return Post{}, err
-	}
-	if len(matches) == 0 {
-		return Post{}, ErrNotFound
-	}
-	return matches[0], nil
+	query := buildNewestQuery("posts.id = @post_id", 1, viewer.BindArgs(postgres.NamedArgs{"post_id": postID}))
+	return query.SelectRow(ctx, s.Pool, ErrNotFound)
 }
 
 // ListPosts returns the posts that match filter and are visible to the viewer, newest first.
@@ -58,7 +51,7 @@ func (s *Service) ListPosts(
 		args["kind"] = *filter.Kind
 	}
 
-	rows, err := s.selectNewest(ctx, condition, page.RowLimit(), args)
+	rows, err := buildNewestQuery(condition, page.RowLimit(), args).SelectRows(ctx, s.Pool)
 	return pagination.NewPage(rows, page, BuildCursor), err
 }
 
@@ -84,41 +77,35 @@ func GetMetadata(
 	return post, err
 }
 
-// selectNewest returns the newest rowLimit visible posts that satisfy condition.
-func (s *Service) selectNewest(ctx context.Context, condition string, rowLimit int, args postgres.NamedArgs) ([]Post, error) {
+// buildNewestQuery returns the query for the newest rowLimit visible posts that satisfy condition.
+func buildNewestQuery(condition string, rowLimit int, args postgres.NamedArgs) postgres.Query[Post] {
 	subquery := `
 		SELECT *
 		FROM posts
 		WHERE ` + condition + ` AND ` + access.PostVisibleSQL + `
 		ORDER BY ` + NewestFirstSQL
-	return SelectPosts(ctx, s.Pool, subquery, NewestFirstSQL, rowLimit, args)
+	return BuildPostsQuery(subquery, NewestFirstSQL, rowLimit, args)
 }
 
-// SelectPosts completes the first rowLimit rows of subquery, which must select visible rows of the
-// posts table. orderBy may refer to posts and post_counters.
+// BuildPostsQuery returns the query that completes the first rowLimit rows of subquery, which must
+// select visible rows of the posts table. orderBy may refer to posts and post_counters.
 //
 // The limit is a literal inside the subquery, so that the cached plan joins only that many rows.
-func SelectPosts(
-	ctx context.Context, querier postgres.Querier, subquery, orderBy string, rowLimit int, args postgres.NamedArgs,
-) ([]Post, error) {
-	rows, err := querier.Query(ctx, `
+func BuildPostsQuery(subquery, orderBy string, rowLimit int, args postgres.NamedArgs) postgres.Query[Post] {
+	sql := `
 		SELECT
 			posts.id, posts.store_id, posts.kind, posts.text, posts.image_ids,
 			posts.status, posts.hidden_reason, posts.created_at, posts.edited_at,
 			users.id, users.nickname, users.avatar_id,
-			`+stores.ReferenceColumnsSQL+`,
+			` + stores.ReferenceColumnsSQL + `,
 			post_counters.like_count, post_counters.comment_count, post_counters.view_count,
 			coalesce((SELECT true FROM likes WHERE post_id = posts.id AND user_id = @viewer_id), false)
-		FROM (`+subquery+` LIMIT `+strconv.Itoa(rowLimit)+`) AS posts
+		FROM (` + subquery + ` LIMIT ` + strconv.Itoa(rowLimit) + `) AS posts
 		JOIN users ON users.id = posts.author_id
 		JOIN post_counters ON post_counters.post_id = posts.id
-		LEFT JOIN stores ON stores.id = posts.store_id AND `+access.StoreVisibleSQL+`
-		ORDER BY `+orderBy,
-		args)
-	if err != nil {
-		return nil, fmt.Errorf("select posts: %w", err)
-	}
-	return postgres.CollectRows(rows, rowLimit, listScanTargets)
+		LEFT JOIN stores ON stores.id = posts.store_id AND ` + access.StoreVisibleSQL + `
+		ORDER BY ` + orderBy
+	return postgres.Query[Post]{SQL: sql, Args: args, ListScanTargets: listScanTargets, ExpectedRowCount: rowLimit}
 }
 
 // listScanTargets converts the types that pgx would otherwise scan by reflection.

@@ -2,10 +2,8 @@ package reviews
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
@@ -13,20 +11,10 @@ import (
 	"degul.app/server/internal/stores"
 )
 
-// GetOwnReview returns the viewer's review of storeID, or ErrNotFound.
-func (s *Service) GetOwnReview(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) (Review, error) {
-	if !viewer.IsSignedIn() {
-		return Review{}, ErrNotFound
-	}
-	matches, err := s.selectReviews(ctx, " AND reviews.store_id = @store_id AND reviews.author_id = @viewer_id",
+// BuildOwnReviewQuery returns the query for the viewer's review of storeID.
+func BuildOwnReviewQuery(viewer access.Viewer, storeID uuid.UUID) postgres.Query[Review] {
+	return buildReviewsQuery(" AND reviews.store_id = @store_id AND reviews.author_id = @viewer_id",
 		viewer.BindArgs(postgres.NamedArgs{"store_id": storeID}))
-	if err != nil {
-		return Review{}, err
-	}
-	if len(matches) == 0 {
-		return Review{}, ErrNotFound
-	}
-	return matches[0], nil
 }
 
 // ListReviewsByStore returns the visible reviews of storeID, newest first. It returns
@@ -50,43 +38,39 @@ func (s *Service) ListReviewsByAuthor(
 func (s *Service) selectPage(
 	ctx context.Context, condition string, page pagination.Request, args postgres.NamedArgs,
 ) (pagination.Page[Review], error) {
-	rows, err := s.selectReviews(ctx, `
+	rows, err := buildReviewsQuery(`
 			AND `+condition+`
 			AND (reviews.created_at, reviews.id) < (@cursor_time, @cursor_id)
 		ORDER BY reviews.created_at DESC, reviews.id DESC
 		LIMIT @row_limit`,
-		page.BindArgs(args))
+		page.BindArgs(args),
+	).SelectRows(ctx, s.Pool)
 	return pagination.NewPage(rows, page, func(review Review) pagination.Cursor {
 		return pagination.NewTimeCursor(review.CreatedAt, review.ID)
 	}), err
 }
 
-// selectReviews returns the visible reviews that clauses select. clauses continues the WHERE clause.
-func (s *Service) selectReviews(ctx context.Context, clauses string, args postgres.NamedArgs) ([]Review, error) {
-	rows, err := s.Pool.Query(ctx, `
+// buildReviewsQuery returns the query for the visible reviews that clauses select. clauses
+// continues the WHERE clause.
+func buildReviewsQuery(clauses string, args postgres.NamedArgs) postgres.Query[Review] {
+	sql := `
 		SELECT
 			reviews.id, reviews.store_id, reviews.rating, reviews.text,
 			reviews.status, reviews.hidden_reason, reviews.created_at, reviews.edited_at,
 			users.id, users.nickname, users.avatar_id,
-			`+stores.ReferenceColumnsSQL+`
+			` + stores.ReferenceColumnsSQL + `
 		FROM reviews
 		JOIN users ON users.id = reviews.author_id
-		LEFT JOIN stores ON stores.id = reviews.store_id AND `+access.StoreVisibleSQL+`
-		WHERE `+access.ReviewVisibleSQL+clauses,
-		args)
-	if err != nil {
-		return nil, fmt.Errorf("select reviews: %w", err)
-	}
-	return pgx.CollectRows(rows, scanReview)
+		LEFT JOIN stores ON stores.id = reviews.store_id AND ` + access.StoreVisibleSQL + `
+		WHERE ` + access.ReviewVisibleSQL + clauses
+	return postgres.Query[Review]{SQL: sql, Args: args, ListScanTargets: listScanTargets}
 }
 
-func scanReview(row pgx.CollectableRow) (Review, error) {
-	var review Review
-	err := row.Scan(
+func listScanTargets(review *Review) []any {
+	return []any{
 		&review.ID, &review.StoreID, &review.Rating, &review.Text,
 		&review.Status, &review.HiddenReason, &review.CreatedAt, &review.EditedAt,
 		&review.Author.ID, &review.Author.Nickname, &review.Author.AvatarID,
 		&review.Store.ID, &review.Store.OwnerID, &review.Store.Name, &review.Store.CoverImageID,
-	)
-	return review, err
+	}
 }

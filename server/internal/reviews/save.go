@@ -60,7 +60,7 @@ func (s *Service) SaveReview(ctx context.Context, viewer access.Viewer, storeID 
 	if err != nil {
 		return Review{}, fmt.Errorf("save review of store %s: %w", storeID, err)
 	}
-	return s.GetOwnReview(ctx, viewer, storeID)
+	return BuildOwnReviewQuery(viewer, storeID).SelectRow(ctx, s.Pool, ErrNotFound)
 }
 
 func (s *Service) upsertReview(

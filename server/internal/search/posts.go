@@ -20,7 +20,8 @@ func (s *Service) SearchPosts(
 
 	var matches []posts.Post
 	selectPosts := func(tx pgx.Tx, candidates candidateSet) (err error) {
-		matches, err = posts.SelectPosts(ctx, tx, key.buildMatchesSQL(candidates), key.resultOrderSQL, page.RowLimit(), args)
+		postsQuery := posts.BuildPostsQuery(key.buildMatchesSQL(candidates), key.resultOrderSQL, page.RowLimit(), args)
+		matches, err = postsQuery.SelectRows(ctx, tx)
 		return err
 	}
 	// A common term fills the page from the next posts in sort order, sooner than the index could

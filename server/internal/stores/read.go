@@ -3,7 +3,6 @@ package stores
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -26,6 +25,18 @@ const summaryColumnsSQL = `
 	stores.address, stores.review_count, stores.rating_sum, stores.status, stores.created_at,
 	` + openStateColumnsSQL
 
+// selectStoreSQL lists its columns in the order of Store.listScanTargets.
+var selectStoreSQL = `
+	SELECT ` + summaryColumnsSQL + `,
+		users.id, users.nickname, users.avatar_id,
+		stores.description, stores.tags, stores.image_ids, stores.phone, stores.website,
+		stores.geohash, stores.post_count, stores.store_post_count, stores.rating_counts,
+		stores.opening_hours, stores.time_zone, stores.hidden_reason, stores.updated_at,
+		EXISTS (SELECT FROM saved_stores WHERE user_id = @viewer_id AND store_id = @store_id)
+	FROM ` + TableSQL + `
+	JOIN users ON users.id = stores.owner_id
+	WHERE stores.id = @store_id AND ` + access.StoreVisibleSQL
+
 // NewestPageSQL ends the clauses of SelectSummaries for a page in the order of BuildCursor.
 const NewestPageSQL = `
 		AND (created_at, id) < (@cursor_time, @cursor_id)
@@ -39,34 +50,28 @@ func (s *Summary) listScanTargets() []any {
 	}
 }
 
+func (s *Store) listScanTargets() []any {
+	return append(s.Summary.listScanTargets(),
+		&s.Owner.ID, &s.Owner.Nickname, &s.Owner.AvatarID,
+		&s.Description, &s.Tags, &s.ImageIDs, &s.Phone, &s.Website,
+		&s.Geohash, &s.PostCount, &s.StorePostCount, &s.RatingCounts,
+		&s.OpeningHours, &s.TimeZone, &s.HiddenReason, &s.UpdatedAt,
+		&s.IsSaved,
+	)
+}
+
 // GetStore returns the store with storeID, or ErrNotFound if it is not visible to the viewer.
 func (s *Service) GetStore(ctx context.Context, viewer access.Viewer, storeID uuid.UUID) (Store, error) {
-	var store Store
-	err := s.Pool.QueryRow(ctx, `
-		SELECT `+summaryColumnsSQL+`,
-			users.id, users.nickname, users.avatar_id,
-			stores.description, stores.tags, stores.image_ids, stores.phone, stores.website,
-			stores.geohash, stores.post_count, stores.store_post_count, stores.rating_counts,
-			stores.opening_hours, stores.time_zone, stores.hidden_reason, stores.updated_at,
-			EXISTS (SELECT FROM saved_stores WHERE user_id = @viewer_id AND store_id = @store_id)
-		FROM `+TableSQL+`
-		JOIN users ON users.id = stores.owner_id
-		WHERE stores.id = @store_id AND `+access.StoreVisibleSQL,
-		viewer.BindArgs(postgres.NamedArgs{"store_id": storeID, "now": s.Now()}),
-	).Scan(append(store.listScanTargets(),
-		&store.Owner.ID, &store.Owner.Nickname, &store.Owner.AvatarID,
-		&store.Description, &store.Tags, &store.ImageIDs, &store.Phone, &store.Website,
-		&store.Geohash, &store.PostCount, &store.StorePostCount, &store.RatingCounts,
-		&store.OpeningHours, &store.TimeZone, &store.HiddenReason, &store.UpdatedAt,
-		&store.IsSaved,
-	)...)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return Store{}, ErrNotFound
+	return s.BuildStoreQuery(viewer, storeID).SelectRow(ctx, s.Pool, ErrNotFound)
+}
+
+// BuildStoreQuery returns the query of GetStore.
+func (s *Service) BuildStoreQuery(viewer access.Viewer, storeID uuid.UUID) postgres.Query[Store] {
+	return postgres.Query[Store]{
+		SQL:             selectStoreSQL,
+		Args:            viewer.BindArgs(postgres.NamedArgs{"store_id": storeID, "now": s.Now()}),
+		ListScanTargets: (*Store).listScanTargets,
 	}
-	if err != nil {
-		return Store{}, fmt.Errorf("select store %s: %w", storeID, err)
-	}
-	return store, nil
 }
 
 // ListStoresByOwner returns the stores of ownerID that are visible to the viewer, newest first.
@@ -106,14 +111,14 @@ func (s *Service) SelectSummaries(
 	ctx context.Context, querier postgres.Querier, source, clauses string, rowLimit int, args postgres.NamedArgs,
 ) ([]Summary, error) {
 	args["now"], args["row_limit"] = s.Now(), rowLimit
-	rows, err := querier.Query(ctx, `
-		SELECT `+summaryColumnsSQL+`
-		FROM `+source+`
-		WHERE `+access.StoreVisibleSQL+clauses+`
-		LIMIT @row_limit`,
-		args)
-	if err != nil {
-		return nil, fmt.Errorf("select stores: %w", err)
-	}
-	return postgres.CollectRows(rows, rowLimit, (*Summary).listScanTargets)
+	return postgres.Query[Summary]{
+		SQL: `
+			SELECT ` + summaryColumnsSQL + `
+			FROM ` + source + `
+			WHERE ` + access.StoreVisibleSQL + clauses + `
+			LIMIT @row_limit`,
+		Args:             args,
+		ListScanTargets:  (*Summary).listScanTargets,
+		ExpectedRowCount: rowLimit,
+	}.SelectRows(ctx, querier)
 }

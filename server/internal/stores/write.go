@@ -20,29 +20,24 @@ import (
 
 const geohashPrecision = 9
 
-// CreateStore registers a store that the viewer owns. If the viewer has used idempotencyKey before,
-// it returns the store of that request and changes nothing.
+// CreateStore registers a store that the viewer owns, and returns its ID. If the viewer has used
+// idempotencyKey before, it returns the ID of that request's store and changes nothing.
 func (s *Service) CreateStore(
 	ctx context.Context, viewer access.Viewer, input Input, idempotencyKey *string,
-) (Store, error) {
+) (uuid.UUID, error) {
 	if err := viewer.CheckCanWrite(); err != nil {
-		return Store{}, err
+		return uuid.Nil, err
 	}
-
-	storeID, err := s.Transactions.CreateOnce(ctx, viewer, "store", idempotencyKey,
+	return s.Transactions.CreateOnce(ctx, viewer, "store", idempotencyKey,
 		func(tx *transaction.Tx, storeID uuid.UUID) error {
 			return s.writeStore(ctx, tx, viewer, storeID, input, insertStoreSQL)
 		})
-	if err != nil {
-		return Store{}, err
-	}
-	return s.GetStore(ctx, viewer, storeID)
 }
 
 // UpdateStore replaces the fields of storeID, which the viewer must own. A hidden store stays hidden.
-func (s *Service) UpdateStore(ctx context.Context, viewer access.Viewer, storeID uuid.UUID, input Input) (Store, error) {
+func (s *Service) UpdateStore(ctx context.Context, viewer access.Viewer, storeID uuid.UUID, input Input) error {
 	if err := viewer.CheckCanWrite(); err != nil {
-		return Store{}, err
+		return err
 	}
 
 	err := s.Transactions.RunAs(ctx, viewer, func(tx *transaction.Tx) error {
@@ -53,9 +48,9 @@ func (s *Service) UpdateStore(ctx context.Context, viewer access.Viewer, storeID
 		return s.writeStore(ctx, tx, viewer, storeID, input, updateStoreSQL)
 	})
 	if err != nil {
-		return Store{}, fmt.Errorf("update store %s: %w", storeID, err)
+		return fmt.Errorf("update store %s: %w", storeID, err)
 	}
-	return s.GetStore(ctx, viewer, storeID)
+	return nil
 }
 
 const (
