@@ -115,6 +115,29 @@ func TestBlockUser_KeepsGoodsTagThatOthersAdded(t *testing.T) {
 	assert.Len(t, blocker.getStore(t, store.ID).GoodsTags, 1)
 }
 
+func TestBlockUser_KeepsStoreInGoodsFilterIfOtherTagMatches(t *testing.T) {
+	t.Parallel()
+	server, blocker, blocked := newBlockScenario(t)
+	owner := server.createMember(t)
+	store := owner.createStore(t)
+	blocked.addGoodsTag(t, store.ID, "dino")
+	owner.addGoodsTag(t, store.ID, "dino keyring")
+
+	area := blocker.listStoresInArea(t, hongdaeViewport+"&goods=dino")
+
+	assert.Equal(t, []string{store.Name}, listStoreNames(area.Items))
+}
+
+func TestBlockUser_OmitsStoreFromGoodsFilterIfOnlyBlockedTagMatches(t *testing.T) {
+	t.Parallel()
+	server, blocker, blocked := newBlockScenario(t)
+	blocked.addGoodsTag(t, server.createMember(t).createStore(t).ID, "dino")
+
+	area := blocker.listStoresInArea(t, hongdaeViewport+"&goods=dino")
+
+	assert.Empty(t, area.Items)
+}
+
 func TestBlockUser_RefusesReplyToBlockersComment(t *testing.T) {
 	t.Parallel()
 	server, blocker, blocked := newBlockScenario(t)

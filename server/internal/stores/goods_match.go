@@ -18,8 +18,13 @@ import (
 var isTagMatchableSQL = "goods_tags.status = 'active' AND " + access.GoodsTagVisibleSQL
 
 // hasUnblockedGoodsSQL holds unless the viewer's blocks cover every matching tag of a store that has
-// one. It uses a scalar subquery because the planner could turn EXISTS into a scan of every tag.
-var hasUnblockedGoodsSQL = `(NOT EXISTS (SELECT FROM blocks WHERE blocker_id = @viewer_id) OR (
+// one. It reads only the tags of the stores where a blocked member created one, with a scalar
+// subquery because the planner could turn EXISTS into a scan of every tag.
+var hasUnblockedGoodsSQL = `(stores.id NOT IN (
+	SELECT store_id
+	FROM goods_tags
+	WHERE creator_id = ANY(ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = @viewer_id))
+) OR (
 	SELECT true
 	FROM goods_tags
 	WHERE goods_tags.store_id = stores.id AND label_key LIKE ANY(@goods_patterns) AND ` + isTagMatchableSQL + `

@@ -1,0 +1,1 @@
+DROP INDEX goods_tags_creator_index;
