@@ -976,6 +976,7 @@ components:
         author: { $ref: '#/components/schemas/Author' }
         storeId: { type: string, format: uuid }
         store: { $ref: '#/components/schemas/StoreReference' }
+        isStoreOwnerBlocked: { type: boolean, description: True if `store` is absent because the viewer blocks its owner. }
         kind: { $ref: '#/components/schemas/PostKind' }
         text: { type: string }
         images: { type: array, items: { type: string } }
@@ -1170,6 +1171,7 @@ components:
         id: { type: string, format: uuid }
         storeId: { type: string, format: uuid }
         store: { $ref: '#/components/schemas/StoreReference' }
+        isStoreOwnerBlocked: { type: boolean, description: True if `store` is absent because the viewer blocks its owner. }
         authorId: { type: string, format: uuid }
         author: { $ref: '#/components/schemas/Author' }
         rating: { type: integer }

@@ -2,7 +2,7 @@ import { applyModerationAction, blockUser } from '@degul/api-client';
 import { expect } from '@playwright/test';
 
 import { clickButtons, getButton, getText, openTab } from '../support/actions';
-import { createPost, uploadPhoto } from '../support/content';
+import { createPost, createStore, uploadPhoto } from '../support/content';
 import { test } from '../support/fixtures';
 
 const emptyFeedText = 'No posts yet — be the first';
@@ -68,6 +68,17 @@ test("a blocked member's posts leave the Feed", async ({ createMember, openApp }
   await clickButtons(page, 'Post options', 'Block bori', 'Block');
 
   await expect(getText(page, emptyFeedText)).toBeVisible();
+});
+
+test("a post names a blocked member's store as such", async ({ createMember, openApp }) => {
+  const store = await createStore(await createMember('owner'));
+  await createPost(await createMember('bori'), { storeId: store.id });
+  const member = await createMember('yuna');
+  await blockUser({ client: member.client, path: { id: store.ownerId } });
+
+  const page = await openApp({ member });
+
+  await expect(page.getByRole('article')).toHaveText([/Blocked member's store/]);
 });
 
 test('unblocking in Settings brings the posts back', async ({ createMember, openApp }) => {

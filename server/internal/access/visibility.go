@@ -46,14 +46,15 @@ END`
 // BuildVisibleSQL returns the predicate that every content query applies: deleted content is
 // visible to nobody, hidden content only to its author and to moderators, and no content to a
 // viewer who blocks its author. The query's arguments must come from Viewer.BindArgs.
-//
-// The first comparison is a literal so that the planner can use the partial indexes.
 func BuildVisibleSQL(statusColumn, authorColumn string) string {
-	return fmt.Sprintf(`(
-		%[1]s <> 'deleted'
-		AND (%[1]s = 'active' OR %[2]s = @viewer_id OR @viewer_is_moderator)
-		AND %[3]s
-	)`, statusColumn, authorColumn, BuildNotBlockedSQL(authorColumn))
+	return "(" + BuildStatusVisibleSQL(statusColumn, authorColumn) + " AND " + BuildNotBlockedSQL(authorColumn) + ")"
+}
+
+// BuildStatusVisibleSQL returns the part of BuildVisibleSQL that does not depend on blocks.
+// The first comparison is a literal so that the planner can use the partial indexes.
+func BuildStatusVisibleSQL(statusColumn, authorColumn string) string {
+	return fmt.Sprintf(`%[1]s <> 'deleted' AND (%[1]s = 'active' OR %[2]s = @viewer_id OR @viewer_is_moderator)`,
+		statusColumn, authorColumn)
 }
 
 // BuildNotBlockedSQL returns the predicate that the viewer does not block the user in userColumn.

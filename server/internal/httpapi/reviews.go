@@ -62,16 +62,17 @@ func (a *API) DeleteReview(
 
 func (a *API) presentReview(review reviews.Review) apigen.Review {
 	return apigen.Review{
-		ID:           review.ID,
-		StoreID:      review.StoreID,
-		Store:        a.presentStoreReference(review.Store),
-		AuthorID:     review.Author.ID,
-		Author:       a.presentAuthor(review.Author),
-		Rating:       review.Rating,
-		Text:         review.Text,
-		Status:       apigen.ContentStatus(review.Status),
-		HiddenReason: (*apigen.ReportReason)(review.HiddenReason),
-		CreatedAt:    review.CreatedAt.UnixMilli(),
-		EditedAt:     presentOptionalTime(review.EditedAt),
+		ID:                  review.ID,
+		StoreID:             review.StoreID,
+		Store:               a.presentStoreReference(review.Store),
+		IsStoreOwnerBlocked: omitZero(review.Store.IsOwnerBlocked),
+		AuthorID:            review.Author.ID,
+		Author:              a.presentAuthor(review.Author),
+		Rating:              review.Rating,
+		Text:                review.Text,
+		Status:              apigen.ContentStatus(review.Status),
+		HiddenReason:        (*apigen.ReportReason)(review.HiddenReason),
+		CreatedAt:           review.CreatedAt.UnixMilli(),
+		EditedAt:            presentOptionalTime(review.EditedAt),
 	}
 }

@@ -11,7 +11,7 @@ import (
 )
 
 func (a *API) presentStoreReference(store stores.Reference) *apigen.StoreReference {
-	if store.ID == uuid.Nil {
+	if store.ID == uuid.Nil || store.IsOwnerBlocked {
 		return nil
 	}
 	return &apigen.StoreReference{

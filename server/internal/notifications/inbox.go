@@ -108,7 +108,7 @@ func scanNotification(row pgx.CollectableRow) (Notification, error) {
 		&notification.ID, &notification.Type, &notification.Reason,
 		&notification.IsRead, &notification.CreatedAt, &notification.PostID,
 		&actor.ID, &actor.Nickname, &actor.AvatarID,
-		&store.ID, &store.OwnerID, &store.Name, &store.CoverImageID,
+		&store.ID, &store.OwnerID, &store.Name, &store.CoverImageID, &store.IsOwnerBlocked,
 		&notification.ActorCount,
 		&notification.Excerpt,
 	)

@@ -103,7 +103,7 @@ func BuildPostsQuery(subquery, orderBy string, rowLimit int, args postgres.Named
 		FROM (` + subquery + ` LIMIT ` + strconv.Itoa(rowLimit) + `) AS posts
 		JOIN users ON users.id = posts.author_id
 		JOIN post_counters ON post_counters.post_id = posts.id
-		LEFT JOIN stores ON stores.id = posts.store_id AND ` + access.StoreVisibleSQL + `
+		LEFT JOIN stores ON stores.id = posts.store_id AND ` + stores.IsReferableSQL + `
 		ORDER BY ` + orderBy
 	return postgres.Query[Post]{SQL: sql, Args: args, ListScanTargets: listScanTargets, ExpectedRowCount: rowLimit}
 }
@@ -114,7 +114,7 @@ func listScanTargets(post *Post) []any {
 		&post.ID, &post.StoreID, (*string)(&post.Kind), &post.Text, (*pgtype.FlatArray[uuid.UUID])(&post.ImageIDs),
 		(*string)(&post.Status), &post.HiddenReason, &post.CreatedAt, &post.EditedAt,
 		&post.Author.ID, &post.Author.Nickname, &post.Author.AvatarID,
-		&post.Store.ID, &post.Store.OwnerID, &post.Store.Name, &post.Store.CoverImageID,
+		&post.Store.ID, &post.Store.OwnerID, &post.Store.Name, &post.Store.CoverImageID, &post.Store.IsOwnerBlocked,
 		&post.LikeCount, &post.CommentCount, &post.ViewCount,
 		&post.Liked,
 	}

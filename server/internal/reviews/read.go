@@ -61,7 +61,7 @@ func buildReviewsQuery(clauses string, args postgres.NamedArgs) postgres.Query[R
 			` + stores.ReferenceColumnsSQL + `
 		FROM reviews
 		JOIN users ON users.id = reviews.author_id
-		LEFT JOIN stores ON stores.id = reviews.store_id AND ` + access.StoreVisibleSQL + `
+		LEFT JOIN stores ON stores.id = reviews.store_id AND ` + stores.IsReferableSQL + `
 		WHERE ` + access.ReviewVisibleSQL + clauses
 	return postgres.Query[Review]{SQL: sql, Args: args, ListScanTargets: listScanTargets}
 }
@@ -71,6 +71,6 @@ func listScanTargets(review *Review) []any {
 		&review.ID, &review.StoreID, &review.Rating, &review.Text,
 		&review.Status, &review.HiddenReason, &review.CreatedAt, &review.EditedAt,
 		&review.Author.ID, &review.Author.Nickname, &review.Author.AvatarID,
-		&review.Store.ID, &review.Store.OwnerID, &review.Store.Name, &review.Store.CoverImageID,
+		&review.Store.ID, &review.Store.OwnerID, &review.Store.Name, &review.Store.CoverImageID, &review.Store.IsOwnerBlocked,
 	}
 }

@@ -21,18 +21,6 @@ import (
 // ErrNotFound means that a store does not exist or is not visible to the viewer.
 var ErrNotFound = apperror.NewNotFound("store")
 
-// ReferenceColumnsSQL selects the fields of a Reference, in order, from an outer join of stores.
-const ReferenceColumnsSQL = `stores.id, stores.owner_id, coalesce(stores.name, ''), stores.image_ids[1]`
-
-// Reference is the part of a store that other content shows. It is the zero value if the content
-// has no store or the store is not visible to the viewer.
-type Reference struct {
-	ID           uuid.UUID
-	OwnerID      uuid.UUID
-	Name         string
-	CoverImageID uuid.UUID
-}
-
 // Summary is the part of a store that pins and list rows show.
 type Summary struct {
 	ID           uuid.UUID

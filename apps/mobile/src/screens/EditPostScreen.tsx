@@ -8,6 +8,7 @@ import { showToast } from '../components/overlays/toast';
 import { useDiscardPrompt } from '../components/useDiscardPrompt';
 import type { PostContent } from '../features/compose/postDrafts';
 import { PostEditor } from '../features/compose/PostEditor';
+import { formatStoreName } from '../features/posts/StoreChip';
 
 export function EditPostScreen({ route }: StaticScreenProps<{ post: Post }>): ReactNode {
   const { post } = route.params;
@@ -18,9 +19,7 @@ export function EditPostScreen({ route }: StaticScreenProps<{ post: Post }>): Re
   const content: PostContent = {
     text: post.text,
     images: post.images.map((url) => ({ url })),
-    store: post.storeId
-      ? { id: post.storeId, name: post.store?.name ?? t('post.storeRemoved') }
-      : null,
+    store: post.storeId ? { id: post.storeId, name: formatStoreName(post, t) } : null,
     ...changes,
   };
 

@@ -6,6 +6,11 @@ import { renderScreen } from '../../../tests/renderScreen';
 
 it.each([
   ['a removed store', { storeId: 'store-1' }, 'Store removed'],
+  [
+    "a blocked member's store",
+    { storeId: 'store-1', isStoreOwnerBlocked: true },
+    "Blocked member's store",
+  ],
   ['a deleted author', { author: undefined }, 'Deleted user'],
   [
     'the store of a store post',

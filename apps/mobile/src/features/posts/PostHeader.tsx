@@ -42,7 +42,7 @@ export function PostHeader({ post, onDeleted }: PostHeaderProps): ReactNode {
     >
       <Row>
         {publishingStore && <Badge icon="storefront" tone="accent" text={t('post.storePost')} />}
-        {!publishingStore && post.storeId !== undefined && <StoreChip store={post.store} />}
+        {!publishingStore && post.storeId !== undefined && <StoreChip content={post} />}
       </Row>
     </Byline>
   );

@@ -1,6 +1,7 @@
-import type { StoreReference } from '@degul/api-client';
+import type { Post } from '@degul/api-client';
 import { sizes } from '@degul/theme';
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,15 +10,26 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Touchable } from '../../components/Touchable';
 
-/** `store` is undefined if the tagged store was removed. */
-export function StoreChip({ store }: { store: StoreReference | undefined }): ReactNode {
+/** A post or a review that refers to a store. */
+type StoreContent = Pick<Post, 'store' | 'isStoreOwnerBlocked'>;
+
+/** Returns the name of the store of `content`, or the reason why it is not shown. */
+export function formatStoreName(content: StoreContent, t: TFunction): string {
+  return (
+    content.store?.name ??
+    t(content.isStoreOwnerBlocked ? 'post.storeBlocked' : 'post.storeRemoved')
+  );
+}
+
+export function StoreChip({ content }: { content: StoreContent }): ReactNode {
+  const { store } = content;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (!store) {
     return (
       <AppText variant="caption" color="textSecondary">
-        {t('post.storeRemoved')}
+        {formatStoreName(content, t)}
       </AppText>
     );
   }
@@ -25,7 +37,6 @@ export function StoreChip({ store }: { store: StoreReference | undefined }): Rea
     <Touchable
       role="link"
       label={store.name}
-
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
       style={styles.chip}
     >

@@ -51,7 +51,7 @@ export const ReviewCard = memo(function ReviewCard({
       <AppText>{review.text}</AppText>
       {showsStore && (
         <Row>
-          <StoreChip store={review.store} />
+          <StoreChip content={review} />
         </Row>
       )}
     </Card>

@@ -11,6 +11,7 @@ export const post = {
   unlike_one: 'Unlike, {{count}} like',
   unlike_other: 'Unlike, {{count}} likes',
   storeRemoved: 'Store removed',
+  storeBlocked: "Blocked member's store",
   storePost: 'Store post',
   options: 'Post options',
   commentCount_one: '{{count}} comment',

@@ -11,6 +11,7 @@ export const post = {
   unlike_one: '좋아요 취소, {{count}}개',
   unlike_other: '좋아요 취소, {{count}}개',
   storeRemoved: '삭제된 매장',
+  storeBlocked: '차단한 회원의 매장',
   storePost: '매장 소식',
   options: '글 메뉴',
   commentCount_one: '댓글 {{count}}개',
