@@ -1,9 +1,15 @@
-import { type Author, blockUser, listBlockedUsers, unblockUser } from '@degul/api-client';
+import {
+  type Author,
+  blockUser,
+  listBlockedUsers,
+  type Post,
+  unblockUser,
+} from '@degul/api-client';
 
 import type { PagedQuery } from '../lib/queryState';
-import { removeCachedItems } from './cachedPages';
+import { removeCachedItems, updateCachedPages } from './cachedPages';
 import { commentKeys } from './comments';
-import { postKeys } from './postCache';
+import { isLongFeed, postKeys, restartPostRequests } from './postCache';
 import { invalidateAllQueries, queryClient } from './queryClient';
 import { reviewKeys } from './reviews';
 import { usePagedQuery } from './usePagedQuery';
@@ -22,7 +28,17 @@ export async function blockMember(userId: string): Promise<void> {
   for (const queryKey of [postKeys.lists, commentKeys.all, reviewKeys.all]) {
     removeCachedItems<{ authorId?: string }>(queryKey, (item) => item.authorId === userId);
   }
-  invalidateAllQueries();
+  updateCachedPages<Post>(postKeys.lists, (posts) =>
+    posts.map((post) =>
+      post.store?.ownerId === userId
+        ? { ...post, store: undefined, isStoreOwnerBlocked: true }
+        : post,
+    ),
+  );
+
+  // A long feed is now up to date, and dropping its pages would lose the scroll position.
+  invalidateAllQueries({ predicate: (query) => !isLongFeed(query) });
+  restartPostRequests();
 }
 
 export async function unblockMember(userId: string): Promise<void> {

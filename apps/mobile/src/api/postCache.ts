@@ -1,8 +1,9 @@
 import { getPost, type ListPostsData, type Post } from '@degul/api-client';
-import { hashKey } from '@tanstack/react-query';
+import { hashKey, type Query } from '@tanstack/react-query';
 
 import { removeCachedItems, updateCachedPages, updateCachedQueries } from './cachedPages';
 import { isNotFoundError } from './errors';
+import { isLongList } from './pages';
 import { queryClient } from './queryClient';
 
 export type PostFilter = Pick<NonNullable<ListPostsData['query']>, 'storeId' | 'authorId' | 'kind'>;
@@ -17,6 +18,10 @@ export const postKeys = {
 };
 
 export const feedQueryHash = hashKey(postKeys.list({}));
+
+export function isLongFeed({ queryHash, state }: Query): boolean {
+  return queryHash === feedQueryHash && isLongList(state.data);
+}
 
 /** Applies `update` to the post wherever it is cached. */
 export function updateCachedPost(postId: string, update: (post: Post) => Post): void {

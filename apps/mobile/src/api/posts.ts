@@ -14,10 +14,9 @@ import { normalizeText } from '../lib/text';
 import { findCachedItem, removeCachedItems, updateCachedPages } from './cachedPages';
 import { commentKeys } from './comments';
 import { getPendingLike } from './likes';
-import { isLongList } from './pages';
 import {
-  feedQueryHash,
   fetchPost,
+  isLongFeed,
   type PostFilter,
   postKeys,
   restartPostRequests,
@@ -94,7 +93,7 @@ export async function publishPost(body: PostInput, idempotencyKey: string): Prom
   updateCachedPages<Post>(postKeys.list({}), (posts, pageIndex) =>
     pageIndex === 0 ? [post, ...posts] : posts,
   );
-  truncateLists(postKeys.lists);
+  truncateLists({ queryKey: postKeys.lists });
   invalidatePostLists();
   return post;
 }
@@ -117,7 +116,7 @@ export async function removePost(postId: string): Promise<void> {
 function invalidatePostLists(): void {
   invalidateMatchingQueries({
     queryKey: postKeys.lists,
-    predicate: ({ queryHash, state }) => queryHash !== feedQueryHash || !isLongList(state.data),
+    predicate: (query) => !isLongFeed(query),
   });
   invalidateQueries(storeKeys.details, profileKeys.all);
   restartPostRequests();

@@ -34,17 +34,17 @@ export function invalidateQueries(...queryKeys: QueryKey[]): void {
   queryKeys.forEach((queryKey) => invalidateMatchingQueries({ queryKey }));
 }
 
-/** Drops the pages after `maxRefetchPageCount` from the lists under `queryKey`. Scrolling loads them again. */
-export function truncateLists(queryKey: QueryKey): void {
-  queryClient.setQueriesData({ queryKey }, (data: unknown) =>
+/** Drops the pages after `maxRefetchPageCount` from the lists that match `filters`. Scrolling loads them again. */
+export function truncateLists(filters: QueryFilters): void {
+  queryClient.setQueriesData(filters, (data: unknown) =>
     isLongList(data) ? keepFirstPages(data, maxRefetchPageCount) : undefined,
   );
 }
 
 /** For a change that can affect any cached item. Each page is either refetched or dropped. */
-export function invalidateAllQueries(): void {
-  truncateLists([]);
-  invalidateQueries([]);
+export function invalidateAllQueries(filters: QueryFilters = {}): void {
+  truncateLists(filters);
+  invalidateMatchingQueries(filters);
 }
 
 /** Discards all data and refetches what is on screen. `resetQueries` would keep restored and initial data. */
