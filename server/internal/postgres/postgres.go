@@ -46,7 +46,7 @@ func OpenTracedPool(ctx context.Context, databaseURL string, tracer pgx.QueryTra
 	// Without it, each idle connection to a lost host would use up the time limit of one request.
 	config.PingTimeout = 2 * time.Second
 	config.ConnConfig.Tracer = tracer
-	config.AfterConnect = registerUUIDCodec
+	config.AfterConnect = registerCodecs
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

@@ -1,10 +1,7 @@
 package postgres
 
 import (
-	"context"
-
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
@@ -12,15 +9,6 @@ import (
 // methods, which format and parse a string for each value.
 type uuidCodec struct {
 	pgtype.UUIDCodec
-}
-
-func registerUUIDCodec(_ context.Context, connection *pgx.Conn) error {
-	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
-	connection.TypeMap().RegisterTypes([]*pgtype.Type{
-		uuidType,
-		{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}},
-	})
-	return nil
 }
 
 func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {

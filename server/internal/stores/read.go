@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"degul.app/server/internal/access"
 	"degul.app/server/internal/pagination"
@@ -50,11 +51,12 @@ func (s *Summary) listScanTargets() []any {
 	}
 }
 
+// listScanTargets converts the types that pgx would otherwise scan by reflection.
 func (s *Store) listScanTargets() []any {
 	return append(s.Summary.listScanTargets(),
 		&s.Owner.ID, &s.Owner.Nickname, &s.Owner.AvatarID,
-		&s.Description, &s.Tags, &s.ImageIDs, &s.Phone, &s.Website,
-		&s.Geohash, &s.PostCount, &s.StorePostCount, &s.RatingCounts,
+		&s.Description, &s.Tags, (*pgtype.FlatArray[uuid.UUID])(&s.ImageIDs), &s.Phone, &s.Website,
+		&s.Geohash, &s.PostCount, &s.StorePostCount, (*pgtype.FlatArray[int])(&s.RatingCounts),
 		&s.OpeningHours, &s.TimeZone, &s.HiddenReason, &s.UpdatedAt,
 		&s.IsSaved,
 	)
