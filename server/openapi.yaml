@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Degul API
-  version: 1.1.0
+  version: 1.2.0
   description: |
     IDs are UUIDv7 strings and times are epoch milliseconds. A length limit counts grapheme clusters
     after trimming and NFC normalization. Every error is an RFC 9457 problem with a stable `code`.
