@@ -5,44 +5,39 @@ import { buildPage, buildPost } from '../../tests/fixtures';
 import { renderPagedQuery } from '../../tests/renderPagedQuery';
 import { blockMember } from './blocks';
 import { usePostsQuery } from './posts';
-import { queryClient } from './queryClient';
 
 const loadedPageCount = 8;
+const store = { id: 'store-1', ownerId: 'author-1', name: 'Orbit' };
 
-/** Blocks a member while a long feed is loaded, and returns its posts. `lastPost` overrides fields of the last one. */
-async function blockInLongFeed(lastPost) {
-  mockRoute('PUT /me/blocks/blocked', {});
+/** Each page has one post about `store`, by another author. */
+function renderLongFeed() {
+  mockRoute('PUT /me/blocks/author-1', {});
   mockRoute('GET /posts', ({ query }) => {
-    const pageNumber = Number(query.cursor ?? 1);
-    const overrides = pageNumber === loadedPageCount ? lastPost : {};
-    return buildPage(
-      [buildPost({ id: `post-${pageNumber}`, ...overrides })],
-      String(pageNumber + 1),
-    );
+    const pageIndex = Number(query.cursor ?? 0);
+    const post = buildPost({ id: `post-${pageIndex}`, authorId: `author-${pageIndex}`, store });
+    return buildPage([post], String(pageIndex + 1));
   });
-  const feed = await renderPagedQuery(() => usePostsQuery({}), loadedPageCount);
-
-  await act(() => blockMember('blocked'));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  return feed.current.items;
+  return renderPagedQuery(() => usePostsQuery({}), loadedPageCount);
 }
 
-it('keeps every page of a long feed', async () => {
-  const posts = await blockInLongFeed({});
+it("removes only the blocked member's post from a long feed", async () => {
+  const feed = await renderLongFeed();
+  const expectedIds = feed.current.items.map(({ id }) => id).filter((id) => id !== 'post-1');
 
-  expect(posts).toHaveLength(loadedPageCount);
+  await act(() => blockMember('author-1'));
+
+  await waitFor(() => expect(feed.current.items.map(({ id }) => id)).toEqual(expectedIds));
 });
 
-it("removes the member's posts from a long feed", async () => {
-  const posts = await blockInLongFeed({ authorId: 'blocked' });
+it("removes the blocked member's store from the posts of a long feed", async () => {
+  const feed = await renderLongFeed();
 
-  expect(posts).toHaveLength(loadedPageCount - 1);
-});
+  await act(() => blockMember('author-1'));
 
-it("removes the member's store from the posts of a long feed", async () => {
-  const posts = await blockInLongFeed({
-    store: { id: 'store-1', ownerId: 'blocked', name: 'Orbit' },
-  });
-
-  expect(posts.at(-1)).toMatchObject({ store: undefined, isStoreOwnerBlocked: true });
+  await waitFor(() =>
+    expect(feed.current.items.at(-1)).toMatchObject({
+      store: undefined,
+      isStoreOwnerBlocked: true,
+    }),
+  );
 });
