@@ -37,7 +37,8 @@ type User struct {
 	CreatedAt   time.Time
 }
 
-// Author is the public part of a user. Nickname is nil if the account was deleted.
+// Author is the public part of a user. Nickname is nil if the account was deleted, and AvatarID is
+// uuid.Nil if the user has no avatar.
 type Author struct {
 	ID       uuid.UUID
 	Nickname *string

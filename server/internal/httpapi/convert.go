@@ -35,6 +35,7 @@ func omitZero[T comparable](value T) *T {
 	if value == zero {
 		return nil
 	}
+	// &value would allocate for the zero value too.
 	return new(value)
 }
 

@@ -6,7 +6,7 @@ import (
 )
 
 // setJSONContentLength spares a long JSON response the chunked encoding, and with it a packet. It
-// relies on the generated code, which writes such a body in one call.
+// relies on the generated code and longJSONResponse, which write such a body in one call.
 func setJSONContentLength(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		next.ServeHTTP(&contentLengthWriter{ResponseWriter: w}, r)

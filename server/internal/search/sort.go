@@ -26,7 +26,7 @@ type sortKey struct {
 	matchValueSQL string
 	// cursorValueSQL is the cursor's sort value in the type of column.
 	cursorValueSQL string
-	// resultOrderSQL is the same order for posts.SelectPosts.
+	// resultOrderSQL is the same order for posts.BuildPostsQuery.
 	resultOrderSQL string
 	buildCursor    func(posts.Post) pagination.Cursor
 }
